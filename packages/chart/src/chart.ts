@@ -1,0 +1,87 @@
+import type { Answer } from './answer';
+import { allFields, isRowGroup, rowGroups, type fields } from './fields';
+import type { call } from './fields/call';
+import type { AnswersFor, Field, RowGroup } from './fields/kinds';
+import type { Terms } from './pick-lists';
+import type { Instant } from './time/instant';
+
+export type Row<G extends RowGroup = RowGroup> = {
+  [P in G]: { id: string } & AnswersFor<(typeof fields)[P]>;
+}[G];
+
+export type VitalSet = Row<'vitals'>;
+export type Patient = AnswersFor<typeof fields.patient>;
+export type History = AnswersFor<typeof fields.history>;
+
+/** One call, one patient, one document. It may hold keys that this version does not know. */
+export interface Chart extends AnswersFor<typeof call> {
+  id: string;
+  agencyId: string;
+  authorId: string;
+  createdAt?: Instant;
+  updatedAt?: Instant;
+  /** The last change other than a signature: shows whether the signers saw this content. */
+  contentEditedAt?: Instant;
+  /** Begun without a checked PIN or password, so its author is only who the writer said. */
+  emergency?: boolean;
+  patient: Patient;
+  history: History;
+  vitals: readonly VitalSet[];
+  interventions: readonly Row<'interventions'>[];
+  medications: readonly Row<'medications'>[];
+  signatures: readonly Row<'signatures'>[];
+  marks: readonly Row<'marks'>[];
+  terms: Terms;
+}
+
+export const chartStatuses = ['Draft', 'Complete', 'Uploaded', 'Error'] as const;
+export type ChartStatus = (typeof chartStatuses)[number];
+
+/** `narrative`, `patient.dob`, `vitals.<row id>.hr`, or `vitals` for the group as a whole. */
+export type Path = string;
+
+export function pathOf(field: Field, rowId?: string): Path {
+  return rowId === undefined ? field.name : `${field.group}.${rowId}.${field.key}`;
+}
+
+/** Reads a field from the object that holds it: a row, the patient, the history or the chart. */
+export function answerIn(holder: object, field: Pick<Field, 'key'>): Answer | undefined {
+  return (holder as Record<string, Answer | undefined>)[field.key];
+}
+
+/** Reads a field that does not repeat. */
+export function answerOf(chart: Chart, field: Field): Answer | undefined {
+  return answerIn(field.group ? chart[field.group] : chart, field);
+}
+
+/** One place where a field can be answered. */
+export interface Slot {
+  field: Field;
+  holder: object;
+  answer: Answer | undefined;
+  /** Present when the field repeats. */
+  row?: Row;
+}
+
+export function slotIn(row: Row, field: Field): Slot {
+  return { field, holder: row, answer: answerIn(row, field), row };
+}
+
+/** Every declared field of the chart, once per row where it repeats, answered or not. */
+export function slotsOf(chart: Chart, among: readonly Field[] = allFields): Slot[] {
+  return among.flatMap((field): Slot[] => {
+    if (isRowGroup(field.group)) return chart[field.group].map((row) => slotIn(row, field));
+    const holder = field.group ? chart[field.group] : chart;
+    return [{ field, holder, answer: answerIn(holder, field) }];
+  });
+}
+
+export function timeOfRow(group: RowGroup, row: Row): Instant | undefined {
+  return answerIn(row, rowGroups[group].time) as Instant | undefined;
+}
+
+/** A group's rows in the order they happened, whatever order they were entered in. */
+export function rowsInTimeOrder<G extends RowGroup>(chart: Chart, group: G): Row<G>[] {
+  const timeMs = (row: Row): number => Date.parse(timeOfRow(group, row) ?? '') || 0;
+  return [...(chart[group] as readonly Row<G>[])].sort((a, b) => timeMs(a) - timeMs(b));
+}

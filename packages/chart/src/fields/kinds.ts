@@ -1,0 +1,120 @@
+import type { Absence, AbsentReason, Qualified, Qualifier } from '../answer';
+import type { ItemUse, SourceName } from '../pick-lists';
+import type { SectionId } from '../sections';
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export interface Choice<V extends string = string> {
+  value: V;
+  label: string;
+}
+
+interface Facts {
+  label: string;
+  /** Needed whatever the agency asks for. In a repeated row, needed in every row. */
+  required?: true;
+  /** Never required on a call whose disposition says that this did not happen. */
+  needs?: 'patientContact' | 'transport';
+  /** The key of a sibling field whose answer also meets a requirement for this one. */
+  orElse?: string;
+  absences?: readonly AbsentReason[];
+  qualifiers?: readonly Qualifier[];
+  nemsis?: string;
+}
+
+interface PickFacts {
+  source: SourceName;
+  use?: ItemUse;
+}
+
+interface FactsByKind {
+  text: { maxLength: number; multiline?: true };
+  number: {
+    unit?: string;
+    /** Whole numbers only, unless given. */
+    decimals?: number;
+    accepted: Range;
+    /** A guard against slips of the finger, not a clinical threshold. */
+    plausible?: Range;
+  };
+  instant: object;
+  date: object;
+  flag: object;
+  choice: { choices: readonly Choice[] };
+  pick: PickFacts;
+  picks: PickFacts;
+  image: object;
+}
+
+export type Kind = keyof FactsByKind;
+
+type Declaration<K extends Kind = Kind> = { [P in K]: { kind: P } & Facts & FactsByKind[P] }[K];
+type Declarations = Record<string, Declaration>;
+
+export type SingleGroup = 'patient' | 'history';
+export type RowGroup = 'vitals' | 'interventions' | 'medications' | 'signatures' | 'marks';
+
+interface Home {
+  section: SectionId;
+  /** Missing for a field that sits on the chart itself. */
+  group?: SingleGroup | RowGroup;
+}
+
+interface Placement extends Home {
+  key: string;
+  /** `narrative`, `patient.dob`, `vitals.hr`: the name that an agency's required fields use. */
+  name: string;
+}
+
+export type Field<K extends Kind = Kind> = Declaration<K> & Placement;
+
+function declarer<K extends Kind>(kind: K) {
+  return <const F extends Facts & FactsByKind[K]>(facts: F): F & { kind: K } => ({
+    ...facts,
+    kind,
+  });
+}
+
+export const text = declarer('text');
+export const number = declarer('number');
+export const instant = declarer('instant');
+export const date = declarer('date');
+export const flag = declarer('flag');
+export const choice = declarer('choice');
+export const pick = declarer('pick');
+export const picks = declarer('picks');
+export const image = declarer('image');
+
+type Placed<D extends Declarations> = { [K in keyof D]: D[K] & Field<D[K]['kind']> };
+
+/** Gives each declaration its key, its name and its place in the chart. */
+export function place<D extends Declarations>(home: Home, declarations: D): Placed<D> {
+  const entries = Object.entries(declarations).map(([key, declaration]) => [
+    key,
+    { ...declaration, ...home, key, name: home.group ? `${home.group}.${key}` : key },
+  ]);
+  return Object.fromEntries(entries) as Placed<D>;
+}
+
+type ValueFor<F> = F extends { choices: readonly Choice<infer V>[] }
+  ? V
+  : F extends { kind: 'number' }
+    ? number
+    : F extends { kind: 'flag' }
+      ? boolean
+      : F extends { kind: 'picks' }
+        ? readonly string[]
+        : string;
+
+export type AnswerFor<F> =
+  | ValueFor<F>
+  | (F extends { absences: readonly (infer R extends AbsentReason)[] } ? Absence<R> : never)
+  | (F extends { qualifiers: readonly (infer Q extends Qualifier)[] }
+      ? Qualified<ValueFor<F>, Q>
+      : never);
+
+/** Every answer is optional in storage, so that a new field needs no migration. */
+export type AnswersFor<D> = { [K in keyof D]?: AnswerFor<D[K]> };

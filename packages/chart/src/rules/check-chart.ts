@@ -1,0 +1,52 @@
+import { slotIn, slotsOf, type Chart, type Row, type Slot } from '../chart';
+import { fieldsIn } from '../fields';
+import type { RowGroup } from '../fields/kinds';
+import { sectionIds } from '../sections';
+import {
+  checkBirthDate,
+  checkHasMeasurement,
+  checkNkdaExcludesAllergies,
+  checkPressureOrder,
+} from './clinical';
+import type { Issue } from './issue';
+import { checkRange } from './ranges';
+import { checkAnswered, checkHasVitals, checkProviderSigned, type Policy } from './required';
+import { checkNotInFuture, checkTimeOrder } from './times';
+
+/** The one check behind the rail, the inline errors, Validation Review and the server. */
+export function checkChart(chart: Chart, policy: Policy, nowMs: number): Issue[] {
+  const issues = [
+    ...slotsOf(chart).flatMap((slot) => checkSlot(slot, chart, policy, nowMs)),
+    ...chart.vitals.flatMap(checkVitalSet),
+    ...checkTimeOrder(chart),
+    ...checkBirthDate(chart),
+    ...checkNkdaExcludesAllergies(chart),
+    ...checkHasVitals(chart),
+    ...checkProviderSigned(chart),
+  ];
+  return issues.sort((a, b) => sectionIds.indexOf(a.section) - sectionIds.indexOf(b.section));
+}
+
+/** The same rules for one row that a form is about to add to the chart. */
+export function checkRow(
+  { group, row }: { group: RowGroup; row: Row },
+  chart: Chart,
+  policy: Policy,
+  nowMs: number,
+): Issue[] {
+  return [
+    ...fieldsIn(group).flatMap((field) => checkSlot(slotIn(row, field), chart, policy, nowMs)),
+    ...(group === 'vitals' ? checkVitalSet(row) : []),
+  ];
+}
+
+function checkSlot(slot: Slot, chart: Chart, policy: Policy, nowMs: number): Issue[] {
+  if (slot.answer === undefined || slot.field.kind === 'text' || slot.field.kind === 'picks') {
+    return checkAnswered(slot, chart, policy);
+  }
+  return [...checkRange(slot), ...checkNotInFuture(slot, nowMs)];
+}
+
+function checkVitalSet(set: Row<'vitals'>): Issue[] {
+  return [...checkPressureOrder(set), ...checkHasMeasurement(set)];
+}

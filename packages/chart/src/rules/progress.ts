@@ -1,0 +1,29 @@
+import { isAnswered } from '../answer';
+import { slotsOf, type Chart } from '../chart';
+import { sectionIds, type SectionId } from '../sections';
+import { isError, type Issue } from './issue';
+
+export interface SectionProgress {
+  missing: number;
+  invalid: number;
+  /** Something is recorded and nothing blocks completion. An empty section earns no tick. */
+  done: boolean;
+}
+
+export function sectionProgress(
+  chart: Chart,
+  issues: readonly Issue[],
+): Record<SectionId, SectionProgress> {
+  const started = new Set(
+    slotsOf(chart)
+      .filter(({ answer }) => isAnswered(answer))
+      .map(({ field }) => field.section),
+  );
+  const entries = sectionIds.map((section): [SectionId, SectionProgress] => {
+    const errors = issues.filter((issue) => issue.section === section && isError(issue));
+    const missing = errors.filter((issue) => issue.code === 'missing').length;
+    const done = started.has(section) && errors.length === 0;
+    return [section, { missing, invalid: errors.length - missing, done }];
+  });
+  return Object.fromEntries(entries) as Record<SectionId, SectionProgress>;
+}

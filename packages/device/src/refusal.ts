@@ -1,0 +1,4 @@
+/** Something the device will not or cannot do, with a message that is fit to show the crew. */
+export class Refusal extends Error {
+  override name = 'Refusal';
+}

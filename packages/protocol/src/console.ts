@@ -1,0 +1,64 @@
+import { historySchema, pickListItemSchema, sentChartSchema } from '@ems/chart';
+import { z } from 'zod';
+import { agencySchema, userSchema } from './auth';
+
+// What the console exchanges with the server under /api.
+
+/** The console's session lives in an HttpOnly cookie, so no token appears here. */
+export const consoleSessionSchema = z.object({ user: userSchema, agency: agencySchema });
+export type ConsoleSession = z.infer<typeof consoleSessionSchema>;
+
+/** Sent as a POST body, because a search may name a patient and URLs end up in logs. */
+export const chartSearchSchema = z.object({
+  /** Each word must begin a word of the incident number, patient name or chief complaint. */
+  text: z.string().max(200).default(''),
+  /** Local dates of the call, both ends included. */
+  from: z.iso.date().optional(),
+  to: z.iso.date().optional(),
+  /** The `next` of the previous page. */
+  after: z.string().max(200).optional(),
+});
+export type ChartSearch = z.input<typeof chartSearchSchema>;
+
+export const chartRowSchema = z.object({
+  id: z.guid(),
+  incidentNumber: z.string(),
+  /** An instant with the crew's offset. */
+  startedAt: z.string(),
+  patientName: z.string(),
+  chiefComplaint: z.string(),
+  disposition: z.string(),
+  unit: z.string(),
+  author: z.string(),
+});
+export type ChartRow = z.infer<typeof chartRowSchema>;
+
+/** Newest call first. */
+export const chartPageSchema = z.object({
+  charts: z.array(chartRowSchema),
+  next: z.string().optional(),
+});
+export type ChartPage = z.infer<typeof chartPageSchema>;
+
+/** One version of a chart, with a term for every code that the agency knows. */
+export const chartVersionSchema = z.object({
+  chart: sentChartSchema,
+  history: historySchema,
+  receivedAt: z.iso.datetime(),
+  uploadedBy: z.string(),
+});
+export type ChartVersion = z.infer<typeof chartVersionSchema>;
+
+export const chartViewSchema = chartVersionSchema.extend({
+  serverRev: z.int(),
+  /** Versions refused in a conflict and filed beside the current one. */
+  heldCopies: z.array(chartVersionSchema),
+});
+export type ChartView = z.infer<typeof chartViewSchema>;
+
+export const newListItemSchema = pickListItemSchema.omit({ id: true });
+export type NewListItem = z.infer<typeof newListItemSchema>;
+
+/** An item's list and code never change, since stored charts name it by them. */
+export const listItemChangeSchema = newListItemSchema.omit({ listName: true, code: true });
+export type ListItemChange = z.infer<typeof listItemChangeSchema>;

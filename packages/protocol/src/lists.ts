@@ -1,0 +1,31 @@
+import { certLevels, pickListItemSchema } from '@ems/chart';
+import { z } from 'zod';
+import { agencySchema } from './auth';
+
+export const unitSchema = z.object({
+  id: z.guid(),
+  agencyId: z.guid(),
+  callSign: z.string(),
+  active: z.boolean(),
+});
+export type Unit = z.infer<typeof unitSchema>;
+
+export const crewMemberSchema = z.object({
+  id: z.guid(),
+  displayName: z.string(),
+  certLevel: z.enum(certLevels),
+  active: z.boolean(),
+});
+export type CrewMember = z.infer<typeof crewMemberSchema>;
+
+export const listsQuerySchema = z.object({ since: z.coerce.number().int().min(0).default(0) });
+
+export const listsReplySchema = z.object({
+  listsVersion: z.int(),
+  /** The items changed after the version asked for. Agency, units and crew always come whole. */
+  items: z.array(pickListItemSchema),
+  agency: agencySchema,
+  units: z.array(unitSchema),
+  crew: z.array(crewMemberSchema),
+});
+export type ListsReply = z.infer<typeof listsReplySchema>;
