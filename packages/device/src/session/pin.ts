@@ -1,0 +1,1 @@
+export const MIN_PIN_LENGTH = 6;

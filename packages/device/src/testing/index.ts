@@ -1,0 +1,4 @@
+export * from './memory-secrets';
+export * from './node-database';
+export * from './seeded-random';
+export * from './virtual-clock';
