@@ -1,13 +1,8 @@
 import type { DispositionMeaning } from '@ems/chart';
 import type { StarterItem } from './starter-item';
 
-function disposition(
-  code: string,
-  label: string,
-  meaning: DispositionMeaning,
-  ...synonyms: string[]
-): StarterItem {
-  return { listName: 'disposition', code, label, meaning, synonyms, uses: [] };
+function disposition(code: string, label: string, meaning: DispositionMeaning): StarterItem {
+  return { listName: 'disposition', code, label, meaning, synonyms: [], uses: [] };
 }
 
 // prettier-ignore
@@ -16,6 +11,7 @@ export const dispositions = [
   disposition('TREATED_REFUSED_TRANSPORT', 'Treated, refused transport', { patientContact: true, care: true, transport: false }),
   disposition('REFUSED_ALL_CARE', 'Refused all care', { patientContact: true, care: false, transport: false }),
   disposition('CARE_TRANSFERRED', 'Care handed to another unit', { patientContact: true, care: true, transport: false }),
-  disposition('DEAD_ON_SCENE', 'Dead on scene', { patientContact: true, care: false, transport: false }),
+  // Counts as care because it is also the outcome of a resuscitation that was stopped.
+  disposition('DEAD_ON_SCENE', 'Dead on scene', { patientContact: true, care: true, transport: false }),
   disposition('NO_PATIENT_CONTACT', 'No patient contact', { patientContact: false, care: false, transport: false }),
 ];

@@ -4,7 +4,7 @@ import type { ItemUse, ListName, PickListItem, StandardCode } from '@ems/chart';
 export type StarterItem = Omit<PickListItem, 'id' | 'active'>;
 
 /** Charts store `code`, so it is never changed or reused. */
-export type Row = readonly [
+type Row = readonly [
   code: string,
   label: string,
   standard: StandardCode | null,

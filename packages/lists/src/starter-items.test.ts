@@ -1,0 +1,103 @@
+import { listNames, pickListItemSchema } from '@ems/chart';
+import { starterItems } from '.';
+
+const list = (name) => starterItems.filter((item) => item.listName === name);
+const repeats = (values) => values.filter((value, index) => values.indexOf(value) !== index);
+
+test('every item is a valid pick-list item as it stands', () => {
+  const schema = pickListItemSchema.omit({ id: true, active: true });
+  for (const item of starterItems) expect(schema.parse(item)).toEqual(item);
+});
+
+test.each([
+  [60, 'condition', undefined],
+  [40, 'medication', 'given'],
+  [100, 'medication', 'home'],
+  [50, 'intervention', undefined],
+  [80, 'impression', undefined],
+  [20, 'allergy', 'drug'],
+  [10, 'allergy', 'other'],
+])('there are at least %i of %s (use: %s)', (minimum, name, use) => {
+  const offered = list(name).filter((item) => !use || item.uses.includes(use));
+  expect(offered.length).toBeGreaterThanOrEqual(minimum);
+});
+
+describe.each(listNames)('the %s list', (name) => {
+  test('has short, upper-case codes, each used once', () => {
+    const codes = list(name).map((item) => item.code);
+    expect(codes.filter((code) => !/^[A-Z][A-Z0-9_]{1,24}$/.test(code))).toEqual([]);
+    expect(repeats(codes)).toEqual([]);
+  });
+
+  test('has no label or synonym that could mean two items', () => {
+    const names = list(name).flatMap((item) => [item.label, ...item.synonyms]);
+    expect(repeats(names.map((text) => text.toLowerCase()))).toEqual([]);
+  });
+});
+
+test('no synonym is an abbreviation that reads as either morphine or magnesium', () => {
+  const synonyms = starterItems.flatMap((item) => item.synonyms);
+  expect(synonyms.filter((text) => /^(ms|mso4|mgso4)$/i.test(text))).toEqual([]);
+});
+
+test.each([
+  ['condition', 'HTN', 'Hypertension'],
+  ['condition', 'DM2', 'Type 2 diabetes'],
+  ['condition', 'ASTHMA', 'Asthma'],
+  ['allergy', 'PENICILLIN', 'Penicillin'],
+  ['allergy', 'LATEX', 'Latex'],
+  ['medication', 'ASPIRIN', 'Aspirin'],
+  ['medication', 'LISINOPRIL', 'Lisinopril'],
+  ['medication', 'NITROGLYCERIN', 'Nitroglycerin'],
+  ['medication', 'OXYGEN', 'Oxygen'],
+  ['intervention', 'IV_ACCESS', 'IV access'],
+  ['impression', 'CHEST_PAIN', 'Chest pain'],
+  ['disposition', 'TRANSPORTED', 'Transported'],
+  ['disposition', 'TREATED_REFUSED_TRANSPORT', 'Treated, refused transport'],
+  ['disposition', 'NO_PATIENT_CONTACT', 'No patient contact'],
+])('the %s code %s stands for %s', (name, code, label) => {
+  expect(list(name).find((item) => item.code === code)?.label).toBe(label);
+});
+
+test('each of the six dispositions says what happened on the call', () => {
+  const facts = list('disposition').map(({ code, meaning }) => [
+    code,
+    Object.keys(meaning).filter((fact) => meaning[fact]),
+  ]);
+  expect(Object.fromEntries(facts)).toEqual({
+    TRANSPORTED: ['patientContact', 'care', 'transport'],
+    TREATED_REFUSED_TRANSPORT: ['patientContact', 'care'],
+    REFUSED_ALL_CARE: ['patientContact'],
+    CARE_TRANSFERRED: ['patientContact', 'care'],
+    DEAD_ON_SCENE: ['patientContact', 'care'],
+    NO_PATIENT_CONTACT: [],
+  });
+});
+
+describe('standard codes', () => {
+  const formats = {
+    'ICD-10-CM': /^[A-Z]\d[\dA-Z](\.[\dA-Z]{1,3})?$/,
+    RxNorm: /^[1-9]\d{1,6}$/,
+    'SNOMED CT': /^[1-9]\d{5,17}$/,
+  };
+
+  test('have the format of their system', () => {
+    const malformed = starterItems.filter(
+      ({ standard }) => standard && !formats[standard.system].test(standard.code),
+    );
+    expect(malformed).toEqual([]);
+  });
+
+  test.each([
+    ['condition', undefined, ['ICD-10-CM']],
+    ['impression', undefined, ['ICD-10-CM']],
+    ['intervention', undefined, ['SNOMED CT']],
+    ['medication', 'given', ['RxNorm', 'SNOMED CT']],
+    ['medication', 'home', ['RxNorm']],
+    ['allergy', 'drug', ['ICD-10-CM', 'RxNorm']],
+    ['allergy', 'other', ['SNOMED CT']],
+  ])('for %s (use: %s) are in the systems that states accept', (name, use, systems) => {
+    const coded = list(name).filter((item) => item.standard && (!use || item.uses.includes(use)));
+    expect(new Set(coded.map((item) => item.standard.system))).toEqual(new Set(systems));
+  });
+});
