@@ -1,0 +1,2 @@
+export { compareCharts, type Difference } from './compare';
+export { renderReport, type ReportContext } from './report';

@@ -1,0 +1,40 @@
+import { fields, formatAnswer } from '@ems/chart';
+import { html, type Content, type Html } from './html';
+import type { Reading } from './reading';
+import { formatInFull, isEditedAfter } from './signatures';
+
+function renderNotice(title: string, text: string): Html {
+  return html`<p class="pcr-notice" role="note"><strong>${title}.</strong> ${text}</p>`;
+}
+
+function renderEditedAfterSigning(reading: Reading): Content {
+  const { signatures, contentEditedAt } = reading.chart;
+  const signers = signatures
+    .filter((signature) => isEditedAfter(signature, reading))
+    .map(
+      (row) => `${row.printedName ?? ''} (${formatAnswer(fields.signatures.role, row.role, {})})`,
+    );
+  if (signers.length === 0 || contentEditedAt === undefined) return undefined;
+  return renderNotice(
+    'Edited after signing',
+    `This chart was last changed ${formatInFull(contentEditedAt)}, after it was signed by ` +
+      `${signers.join('; ')}.`,
+  );
+}
+
+/** What a reader must know before relying on the rest. */
+export function renderNotices(reading: Reading, isHeldCopy: boolean): Content {
+  return [
+    isHeldCopy &&
+      renderNotice(
+        'Held copy',
+        'This is not the current chart. It conflicted with the stored version and is kept beside it.',
+      ),
+    reading.chart.emergency &&
+      renderNotice(
+        'Emergency chart',
+        'It was begun without a checked PIN or password, so its author is who the writer said they were.',
+      ),
+    renderEditedAfterSigning(reading),
+  ];
+}
