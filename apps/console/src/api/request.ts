@@ -1,0 +1,51 @@
+import { problemSchema } from '@ems/protocol';
+import type { z } from 'zod';
+
+const TIMEOUT_MS = 20_000;
+
+/** The server's own refusal, in words meant for the user. */
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string | undefined,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function isRefusal(error: unknown, status: number): error is Refusal {
+  return error instanceof Refusal && error.status === status;
+}
+
+type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
+
+/** Calls the console's API. Whatever goes wrong, the error's message can be shown as it is. */
+export async function send(method: Method, path: string, body?: unknown): Promise<unknown> {
+  const response = await fetch(`/api${path}`, {
+    method,
+    cache: 'no-store',
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+    ...(body !== undefined && {
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    }),
+  }).catch(() => {
+    throw new Error('The server cannot be reached. Check your connection, then try again.');
+  });
+  const reply: unknown = await response.json().catch(() => undefined);
+  if (response.ok) return reply;
+  const problem = problemSchema.safeParse(reply).data;
+  if (problem) throw new Refusal(response.status, problem.code, problem.message);
+  throw new Error(`The server is not answering properly (${response.status}). Try again shortly.`);
+}
+
+/** As `send`, for a call whose reply is used. */
+export async function request<S extends z.ZodType>(
+  replySchema: S,
+  ...call: Parameters<typeof send>
+): Promise<z.output<S>> {
+  const reply = replySchema.safeParse(await send(...call));
+  if (reply.success) return reply.data;
+  throw new Error('The server’s reply was not understood. Reload the page, then try again.');
+}

@@ -1,0 +1,81 @@
+@font-face {
+  font-family: 'Atkinson Hyperlegible Next';
+  font-weight: 400;
+  src: url('@expo-google-fonts/atkinson-hyperlegible-next/400Regular/AtkinsonHyperlegibleNext_400Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Atkinson Hyperlegible Next';
+  font-weight: 700;
+  src: url('@expo-google-fonts/atkinson-hyperlegible-next/700Bold/AtkinsonHyperlegibleNext_700Bold.ttf');
+}
+
+:root {
+  --mantine-font-family: 'Atkinson Hyperlegible Next', system-ui, sans-serif;
+  --mantine-font-family-headings: var(--mantine-font-family);
+  --mantine-font-size-xs: 0.8125rem;
+  --mantine-font-size-sm: 0.9375rem;
+  --mantine-font-size-md: 0.9375rem;
+  --mantine-radius-default: 6px;
+}
+
+body {
+  background: var(--ground);
+  overflow-wrap: break-word;
+}
+
+:focus-visible:not(input, select, main, [role='dialog']) {
+  outline: 2px solid var(--cyan);
+  outline-offset: 2px;
+}
+
+.mantine-Input-input:focus-within {
+  outline: 1px solid var(--input-bd);
+}
+
+.mantine-Button-root[data-variant='filled']:not(:disabled),
+.mantine-Checkbox-icon,
+.mantine-Radio-icon,
+.mantine-Select-option[data-combobox-selected] {
+  color: var(--key);
+}
+
+.mantine-Alert-root {
+  border-color: currentColor;
+}
+
+.mantine-Alert-message {
+  color: var(--ink);
+}
+
+.mantine-Modal-title {
+  font-size: 1.125rem;
+  font-weight: 700;
+  overflow-wrap: anywhere;
+}
+
+.mantine-Tabs-tab[data-active] {
+  color: var(--cyan);
+  font-weight: 700;
+}
+
+.panel {
+  background: var(--panel);
+  border: 1px solid var(--rule);
+  border-radius: 6px;
+  overflow: hidden;
+}
+
+@media print {
+  :root {
+    color-scheme: light;
+  }
+
+  body {
+    background: none;
+  }
+
+  .screen-only {
+    display: none !important;
+  }
+}

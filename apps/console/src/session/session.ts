@@ -1,0 +1,52 @@
+import { consoleSessionSchema, type ConsoleSession, type Credentials } from '@ems/protocol';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { useNavigate } from 'react-router';
+import { endSession, queryClient, sessionKey, type SessionState } from '../api/query-client';
+import { isRefusal, request, send } from '../api/request';
+
+export const SessionContext = createContext<ConsoleSession | undefined>(undefined);
+
+export function useSession(): ConsoleSession {
+  const session = use(SessionContext);
+  if (!session) throw new Error('useSession is only for pages behind the SessionGate');
+  return session;
+}
+
+// Tabs share one cookie, so signing out in one must take the charts off the others' screens too.
+const otherTabs = new BroadcastChannel('signed-out');
+otherTabs.onmessage = () => endSession();
+
+async function loadSession(): Promise<SessionState> {
+  try {
+    return { session: await request(consoleSessionSchema, 'GET', '/session') };
+  } catch (error) {
+    if (isRefusal(error, 401)) return {};
+    throw error;
+  }
+}
+
+export function useSessionState(): UseQueryResult<SessionState> {
+  return useQuery({ queryKey: sessionKey, queryFn: loadSession, staleTime: Infinity });
+}
+
+export function useSignIn(): UseMutationResult<ConsoleSession, Error, Credentials> {
+  return useMutation({
+    mutationFn: (credentials) => request(consoleSessionSchema, 'POST', '/session', credentials),
+    onSuccess: (session) => queryClient.setQueryData<SessionState>(sessionKey, { session }),
+  });
+}
+
+export function useSignOut(): UseMutationResult<unknown, Error, void> {
+  const navigate = useNavigate();
+  return useMutation({
+    mutationFn: () => send('DELETE', '/session'),
+    onSuccess: () => {
+      endSession();
+      otherTabs.postMessage(null);
+      // The next person must not land on this one's chart.
+      return navigate('/');
+    },
+  });
+}

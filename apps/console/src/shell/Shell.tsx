@@ -1,0 +1,52 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { NavLink, Outlet, ScrollRestoration, useLocation } from 'react-router';
+import { SearchTextProvider } from '../charts/search-text';
+import { Failure } from '../kit/states';
+import { useSession, useSignOut } from '../session/session';
+import { Bar } from './Bar';
+import classes from './Shell.module.css';
+
+const everyonesPages = [{ to: '/charts', label: 'Charts' }];
+const administratorsPages = [
+  ...everyonesPages,
+  { to: '/lists', label: 'Pick lists' },
+  { to: '/access', label: 'Access' },
+  { to: '/audit', label: 'Audit trail' },
+];
+
+export function Shell(): ReactNode {
+  const { user, agency } = useSession();
+  const signOut = useSignOut();
+  const main = useRef<HTMLElement>(null);
+  const { pathname } = useLocation();
+  // Following a link removes it, which would leave a keyboard user at the top of the document.
+  useEffect(() => {
+    if (document.activeElement === document.body) main.current?.focus({ preventScroll: true });
+  }, [pathname]);
+
+  return (
+    <SearchTextProvider>
+      <Bar>
+        <nav className={classes.nav} aria-label="Pages">
+          {(user.role === 'admin' ? administratorsPages : everyonesPages).map(({ to, label }) => (
+            <NavLink key={to} to={to}>
+              {label}
+            </NavLink>
+          ))}
+        </nav>
+        <div className={classes.account}>
+          <div>{user.displayName}</div>
+          <div>{agency.name}</div>
+        </div>
+        <button type="button" className={classes.signOut} onClick={() => signOut.mutate()}>
+          Sign out
+        </button>
+      </Bar>
+      <main ref={main} tabIndex={-1} className={classes.main}>
+        <Failure title="You are still signed in" error={signOut.error} onRetry={signOut.mutate} />
+        <Outlet />
+      </main>
+      <ScrollRestoration />
+    </SearchTextProvider>
+  );
+}
