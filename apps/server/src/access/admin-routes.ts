@@ -1,0 +1,28 @@
+import { accessChangeSchema, accessListSchema } from '@ems/protocol';
+import { idParams, type Api } from '../http/api';
+import type { Services } from '../services';
+import { admins } from './caller';
+import { changeAccess, readAccessList } from './revocation';
+
+export function adminRoutes(api: Api, services: Services): void {
+  const config = { allow: admins };
+
+  api.get(
+    '/api/access',
+    { config, schema: { summary: 'Users and tablets', response: { 200: accessListSchema } } },
+    ({ caller }) => readAccessList(services.db, caller.agencyId),
+  );
+
+  for (const holder of ['user', 'tablet'] as const) {
+    const schema = {
+      summary: `Revoke or restore a ${holder}`,
+      params: idParams,
+      body: accessChangeSchema,
+      response: { 200: accessChangeSchema },
+    };
+    api.put(`/api/${holder}s/:id/access`, { config, schema }, async ({ caller, params, body }) => {
+      await changeAccess(services, caller, { holder, id: params.id, active: body.active });
+      return body;
+    });
+  }
+}

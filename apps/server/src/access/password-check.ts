@@ -1,0 +1,118 @@
+import type { Credentials } from '@ems/protocol';
+import { recordEvent } from '../audit/record';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import type { Db, UserRow } from '../storage/tables';
+import { Lane } from './lane';
+import { Throttle, type Allowance } from './throttle';
+
+/** Wrong passwords allowed within the throttle's window. */
+export const failureLimits = { knownTablet: 10, accountFromAddress: 10, account: 50, address: 100 };
+
+const MAX_WAITING_CHECKS = 64;
+
+export interface Attempt extends Credentials {
+  deviceId: string | null;
+  address: string;
+}
+
+/** Resolves to the user, or throws the refusal. */
+export type PasswordCheck = (attempt: Attempt) => Promise<UserRow>;
+
+/**
+ * A tablet on which the user has signed in before has its own allowance and its own queue for
+ * hashing, so that nothing a stranger sends can keep a crew from signing in on it.
+ */
+export function passwordCheck({ db, now, passwords }: Services): PasswordCheck {
+  const throttle = new Throttle(now);
+  const knownLane = new Lane(MAX_WAITING_CHECKS);
+  const strangerLane = new Lane(MAX_WAITING_CHECKS);
+
+  return async (typed) => {
+    const attempt = {
+      ...typed,
+      agencyCode: typed.agencyCode.toUpperCase(),
+      email: typed.email.toLowerCase(),
+    };
+    const { agencyId, user, isKnownTablet } = await findAccount(db, attempt);
+    const allowances = allowancesFor(attempt, isKnownTablet);
+    const refuseIfSpent = (): void => {
+      if (throttle.isSpent(allowances)) throw new Refusal('tooManyAttempts');
+    };
+
+    refuseIfSpent();
+    const isRight = await (isKnownTablet ? knownLane : strangerLane).run(async () => {
+      // Tries that were ahead in the queue may have used up the allowance.
+      refuseIfSpent();
+      const matches = await passwords.matches(user?.passwordHash, attempt.password);
+      if (!matches) throttle.countFailure(allowances);
+      return matches;
+    });
+    const { deviceId } = attempt;
+    if (user && isRight && !(await isRevoked(db, user, deviceId))) return user;
+
+    if (agencyId) {
+      // What was typed as the e-mail is not kept: it is sometimes a password.
+      const actor = { agencyId, userId: user?.id ?? null, deviceId };
+      await recordEvent(db, now(), actor, { action: 'sign-in-refused' });
+    }
+    throw new Refusal(isRight ? 'accessRevoked' : 'wrongCredentials');
+  };
+}
+
+/** Keyed by what was typed, so that being throttled does not show whether an account exists. */
+function allowancesFor(
+  { agencyCode, email, deviceId, address }: Attempt,
+  isKnownTablet: boolean,
+): Allowance[] {
+  const allowance = (kind: keyof typeof failureLimits, ...parts: unknown[]): Allowance => ({
+    key: JSON.stringify([kind, ...parts]),
+    limit: failureLimits[kind],
+  });
+  if (isKnownTablet) return [allowance('knownTablet', agencyCode, email, deviceId)];
+  return [
+    allowance('accountFromAddress', agencyCode, email, address),
+    allowance('account', agencyCode, email),
+    allowance('address', address),
+  ];
+}
+
+interface Account {
+  agencyId: string | undefined;
+  user: UserRow | undefined;
+  isKnownTablet: boolean;
+}
+
+/** Makes the same queries whether or not the account exists. */
+async function findAccount(db: Db, { agencyCode, email, deviceId }: Attempt): Promise<Account> {
+  const agency = await db
+    .selectFrom('agencies')
+    .select('id')
+    .where('code', '=', agencyCode)
+    .executeTakeFirst();
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('agencyId', '=', agency?.id ?? '')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  const earlierSession = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('agencyId', '=', agency?.id ?? '')
+    .where('userId', '=', user?.id ?? '')
+    .where('deviceId', '=', deviceId ?? '')
+    .limit(1)
+    .executeTakeFirst();
+  return { agencyId: agency?.id, user, isKnownTablet: earlierSession !== undefined };
+}
+
+async function isRevoked(db: Db, user: UserRow, deviceId: string | null): Promise<boolean> {
+  const tablet = await db
+    .selectFrom('tablets')
+    .select('active')
+    .where('agencyId', '=', user.agencyId)
+    .where('id', '=', deviceId ?? '')
+    .executeTakeFirst();
+  return user.active === 0 || tablet?.active === 0;
+}

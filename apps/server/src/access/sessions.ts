@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { recordEvent } from '../audit/record';
+import { isoTime } from '../clock';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import type { Db, SessionRow, UserRow } from '../storage/tables';
+import type { Caller } from './caller';
+import type { Claims } from './tokens';
+
+export type LiveSession = Caller & Pick<SessionRow, 'usedGeneration' | 'startedAt' | 'lastUsedAt'>;
+
+export function claimsOf({ userId, agencyId, sessionId }: Caller): Claims {
+  return { sub: userId, agency_id: agencyId, sid: sessionId };
+}
+
+/** For a user whose password has been checked. */
+export function startSession(
+  { db, now }: Services,
+  user: UserRow,
+  deviceId: string | null,
+): Promise<Caller> {
+  const { agencyId, id: userId, role } = user;
+  const caller = { agencyId, userId, role, deviceId, sessionId: randomUUID() };
+  const at = isoTime(now());
+  return db.transaction().execute(async (trx) => {
+    await trx
+      .insertInto('sessions')
+      .values({
+        agencyId,
+        id: caller.sessionId,
+        userId,
+        deviceId,
+        usedGeneration: 0,
+        startedAt: at,
+        lastUsedAt: at,
+        endedAt: null,
+      })
+      .execute();
+    await noteTabletSeen(trx, caller, at);
+    await recordEvent(trx, now(), caller, { action: 'sign-in' });
+    return caller;
+  });
+}
+
+/** The session that a token names, or the reason why it no longer stands. */
+export async function findSession(
+  db: Db,
+  claims: Claims | undefined,
+): Promise<LiveSession | Refusal> {
+  if (!claims) return new Refusal('sessionExpired');
+  const row = await db
+    .selectFrom('sessions as s')
+    .innerJoin('users as u', (join) =>
+      join.onRef('u.agencyId', '=', 's.agencyId').onRef('u.id', '=', 's.userId'),
+    )
+    .leftJoin('tablets as t', (join) =>
+      join.onRef('t.agencyId', '=', 's.agencyId').onRef('t.id', '=', 's.deviceId'),
+    )
+    .selectAll('s')
+    .select(['u.role', 'u.active as userActive', 't.active as tabletActive'])
+    .where('s.agencyId', '=', claims.agency_id)
+    .where('s.id', '=', claims.sid)
+    .executeTakeFirst();
+  if (!row) return new Refusal('sessionExpired');
+  const { id, userActive, tabletActive, endedAt, ...session } = row;
+  if (userActive === 0 || tabletActive === 0) return new Refusal('accessRevoked');
+  return endedAt === null ? { ...session, sessionId: id } : new Refusal('sessionExpired');
+}
+
+export async function updateSession(
+  db: Db,
+  { agencyId, sessionId }: Caller,
+  change: Partial<Pick<SessionRow, 'usedGeneration' | 'lastUsedAt' | 'endedAt'>>,
+): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set(change)
+    .where('agencyId', '=', agencyId)
+    .where('id', '=', sessionId)
+    .execute();
+}
+
+/** Does nothing for a session that has already ended, so that signing out can be repeated. */
+export function signOut({ db, now }: Services, claims: Claims | undefined): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const session = await findSession(trx, claims);
+    if (session instanceof Refusal) return;
+    await updateSession(trx, session, { endedAt: isoTime(now()) });
+    await recordEvent(trx, now(), session, { action: 'sign-out' });
+  });
+}
+
+export async function noteTabletSeen(
+  db: Db,
+  { agencyId, deviceId, userId }: Caller,
+  at: string,
+): Promise<void> {
+  if (deviceId === null) return;
+  const seen = { lastSeenAt: at, lastUserId: userId };
+  await db
+    .insertInto('tablets')
+    .values({ agencyId, id: deviceId, active: 1, ...seen })
+    .onConflict((conflict) => conflict.columns(['agencyId', 'id']).doUpdateSet(seen))
+    .execute();
+}

@@ -1,0 +1,85 @@
+import cookie from '@fastify/cookie';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { adminRoutes } from './access/admin-routes';
+import { consoleSessionRoutes } from './access/console-session-routes';
+import { guardRoutes } from './access/guard';
+import { passwordCheck } from './access/password-check';
+import type { Passwords } from './access/passwords';
+import { tabletSessionRoutes } from './access/tablet-session-routes';
+import { loadTokens } from './access/tokens';
+import { auditRoutes } from './audit/routes';
+import { chartRoutes } from './charts/routes';
+import type { Clock } from './clock';
+import type { Api } from './http/api';
+import { refuseBrokenRequest, replyWithProblem } from './http/errors';
+import { acceptOnlyJson } from './http/json-body';
+import { loggerFor, type LogStream } from './http/log';
+import { describeRoutes } from './http/openapi';
+import { Refusal } from './http/refusal';
+import { addSecurityHeaders } from './http/security-headers';
+import { serviceRoutes } from './http/service-routes';
+import { listRoutes } from './lists/routes';
+import { homePage } from './pages/home-page';
+import { serveWebApps, type WebBuilds } from './pages/web-apps';
+import type { Services } from './services';
+import type { Db } from './storage/tables';
+import { uploadRoutes } from './uploads/routes';
+
+/** For every route but the upload, which has its own limit. */
+const MAX_BODY_BYTES = 256 * 1024;
+const SILENT_CONNECTION_MS = 60_000;
+
+export interface AppOptions {
+  db: Db;
+  now: Clock;
+  passwords: Passwords;
+  webBuilds: WebBuilds;
+  log?: LogStream;
+}
+
+/** The whole HTTP surface, not yet listening. The caller still owns the database. */
+export async function buildApp({
+  db,
+  now,
+  passwords,
+  webBuilds,
+  log,
+}: AppOptions): Promise<FastifyInstance> {
+  const services: Services = { db, now, passwords, tokens: await loadTokens(db, now) };
+  const app = Fastify({
+    logger: loggerFor(log),
+    bodyLimit: MAX_BODY_BYTES,
+    connectionTimeout: SILENT_CONNECTION_MS,
+    // A request that reaches a stopping server is still served, and its connection then closed.
+    return503OnClosing: false,
+    frameworkErrors: replyWithProblem,
+    clientErrorHandler: refuseBrokenRequest,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  // Reply schemas serve the types and the description. A stored chart is not validated again.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+  app.setErrorHandler(replyWithProblem);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('notFound');
+  });
+  acceptOnlyJson(app);
+  addSecurityHeaders(app);
+  describeRoutes(app);
+  app.register(cookie);
+  app.register(async (api: Api) => addApi(api, services));
+  app.register(homePage);
+  serveWebApps(app, webBuilds);
+  return app;
+}
+
+function addApi(api: Api, services: Services): void {
+  guardRoutes(api, services);
+  serviceRoutes(api);
+  const checkPassword = passwordCheck(services);
+  tabletSessionRoutes(api, services, checkPassword);
+  consoleSessionRoutes(api, services, checkPassword);
+  for (const routes of [uploadRoutes, chartRoutes, listRoutes, auditRoutes, adminRoutes]) {
+    routes(api, services);
+  }
+}

@@ -1,0 +1,30 @@
+import {
+  answerOf,
+  callTimes,
+  enteredValue,
+  fields,
+  formatAnswer,
+  formatPatientName,
+  labelOf,
+  type Chart,
+  type Field,
+} from '@ems/chart';
+import type { ChartRow } from '@ems/protocol';
+
+/** The chart's line in a list. */
+export function summarize(chart: Chart, receivedAt: string): ChartRow {
+  const shown = (field: Field): string => formatAnswer(field, answerOf(chart, field), chart.terms);
+  const firstTime = callTimes
+    .map((field) => enteredValue(answerOf(chart, field)))
+    .find((time) => typeof time === 'string');
+  return {
+    id: chart.id.toLowerCase(),
+    incidentNumber: shown(fields.incidentNumber),
+    startedAt: firstTime ?? chart.createdAt ?? receivedAt,
+    patientName: formatPatientName(chart.patient),
+    chiefComplaint: shown(fields.chiefComplaint),
+    disposition: shown(fields.disposition),
+    unit: shown(fields.unitId),
+    author: labelOf(chart.terms, 'crew', chart.authorId),
+  };
+}

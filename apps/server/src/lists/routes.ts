@@ -1,0 +1,62 @@
+import { pickListItemSchema } from '@ems/chart';
+import {
+  listItemChangeSchema,
+  listsQuerySchema,
+  listsReplySchema,
+  newListItemSchema,
+} from '@ems/protocol';
+import { admins, everyRole, readers } from '../access/caller';
+import { idParams, type Api } from '../http/api';
+import type { Services } from '../services';
+import { addItem, changeItem } from './edit-items';
+import { readLists } from './read-lists';
+
+export function listRoutes(api: Api, services: Services): void {
+  const lists = { 200: listsReplySchema };
+  const item = { 200: pickListItemSchema };
+
+  api.get(
+    '/lists',
+    {
+      config: { allow: everyRole },
+      schema: {
+        summary: 'Pick-list changes, units and crew',
+        querystring: listsQuerySchema,
+        response: lists,
+      },
+    },
+    ({ caller, query }) => readLists(services.db, caller.agencyId, query.since),
+  );
+
+  api.get(
+    '/api/lists',
+    {
+      config: { allow: readers },
+      schema: { summary: 'All pick lists, units and crew', response: lists },
+    },
+    ({ caller }) => readLists(services.db, caller.agencyId, 0),
+  );
+
+  api.post(
+    '/api/lists/items',
+    {
+      config: { allow: admins },
+      schema: { summary: 'Add a pick-list item', body: newListItemSchema, response: item },
+    },
+    ({ caller, body }) => addItem(services, caller, body),
+  );
+
+  api.put(
+    '/api/lists/items/:id',
+    {
+      config: { allow: admins },
+      schema: {
+        summary: 'Change or deactivate a pick-list item',
+        params: idParams,
+        body: listItemChangeSchema,
+        response: item,
+      },
+    },
+    ({ caller, params, body }) => changeItem(services, caller, params.id, body),
+  );
+}

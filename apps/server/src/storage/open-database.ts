@@ -1,0 +1,53 @@
+import { mkdirSync } from 'node:fs';
+import { join, resolve, sep } from 'node:path';
+import Sqlite from 'better-sqlite3-multiple-ciphers';
+import { codeOf, OperatorError } from '../operator-error';
+import { loadKey } from './key-file';
+import { migrate } from './migrate';
+import { queriesOn } from './sqlite-dialect';
+import type { Db } from './tables';
+
+export const DATABASE_FILE = 'charts.db';
+
+export interface DataPlace {
+  data: string;
+  /** `DIR.key` beside the data folder, unless given. */
+  keyFile?: string;
+}
+
+/** Opens the encrypted database, making or migrating it as needed. */
+export async function openDatabase(place: DataPlace): Promise<Db> {
+  const folder = resolve(place.data);
+  const keyFile = resolve(place.keyFile ?? `${folder}.key`);
+  if (keyFile.startsWith(folder + sep)) {
+    throw new OperatorError(
+      'Keep the key file outside the data folder, so that a copy of the folder cannot be read.',
+    );
+  }
+  const file = join(folder, DATABASE_FILE);
+  const key = loadKey(keyFile, file);
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  const sqlite = new Sqlite(file);
+  try {
+    configure(sqlite, key);
+    const db = queriesOn(sqlite);
+    await migrate(db);
+    return db;
+  } catch (error) {
+    sqlite.close();
+    if (codeOf(error) !== 'SQLITE_NOTADB') throw error;
+    throw new OperatorError(
+      `The key in ${keyFile} does not open ${file}. Nothing has been changed.`,
+    );
+  }
+}
+
+function configure(sqlite: Sqlite.Database, key: string): void {
+  sqlite.pragma(`cipher = 'chacha20'`);
+  sqlite.pragma(`key = 'raw:${key}'`);
+  sqlite.pragma('journal_mode = WAL');
+  // The driver's default for WAL can lose acknowledged commits in a power cut.
+  sqlite.pragma('synchronous = FULL');
+  // Temporary files are not encrypted.
+  sqlite.pragma('temp_store = MEMORY');
+}

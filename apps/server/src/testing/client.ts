@@ -1,0 +1,54 @@
+import type { Upload } from '@ems/protocol';
+
+export const STAND_IN_URL = 'https://ems.example.org';
+
+export interface Answer {
+  status: number;
+  headers: Headers;
+  /** Parsed when it is JSON. */
+  body: unknown;
+}
+
+/** Calls routes as one person. A string or buffer is sent as it is, anything else as JSON. */
+export class Client {
+  constructor(
+    private readonly send: typeof fetch,
+    readonly headers: Record<string, string> = {},
+  ) {}
+
+  with(headers: Record<string, string>): Client {
+    return new Client(this.send, { ...this.headers, ...headers });
+  }
+
+  async call(method: string, path: string, body?: unknown): Promise<Answer> {
+    const isRaw = typeof body === 'string' || Buffer.isBuffer(body);
+    const response = await this.send(STAND_IN_URL + path, {
+      method,
+      headers: {
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...this.headers,
+      },
+      body: isRaw ? body : JSON.stringify(body),
+    });
+    const { status, headers } = response;
+    const text = await response.text();
+    const isJson = text !== '' && headers.get('content-type')?.startsWith('application/json');
+    return { status, headers, body: isJson ? JSON.parse(text) : text };
+  }
+
+  get(path: string): Promise<Answer> {
+    return this.call('GET', path);
+  }
+
+  post(path: string, body?: unknown): Promise<Answer> {
+    return this.call('POST', path, body);
+  }
+
+  put(path: string, body: unknown): Promise<Answer> {
+    return this.call('PUT', path, body);
+  }
+
+  upload(upload: Upload): Promise<Answer> {
+    return this.post(`/charts/${upload.chart.id}`, upload);
+  }
+}

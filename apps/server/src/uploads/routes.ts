@@ -1,0 +1,64 @@
+import {
+  conflictSchema,
+  DEVICE_TIME_HEADER,
+  MAX_UPLOAD_BYTES,
+  receiptCheckReplySchema,
+  receiptCheckSchema,
+  receiptSchema,
+  uploadSchema,
+} from '@ems/protocol';
+import { z } from 'zod';
+import { charters } from '../access/caller';
+import { idParams, type Api } from '../http/api';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { GroupCommit } from '../storage/group-commit';
+import { examineUpload } from './arrival';
+import { checkReceipts } from './check-receipts';
+import { storeUpload, type Outcome } from './store-upload';
+
+export const MAX_WAITING_UPLOADS = 256;
+
+const uploadRouteSchema = {
+  summary: 'Upload a completed chart',
+  params: idParams,
+  headers: z.looseObject({ [DEVICE_TIME_HEADER]: z.iso.datetime({ offset: true }).optional() }),
+  body: uploadSchema,
+  response: { 200: receiptSchema, 409: conflictSchema },
+};
+
+export function uploadRoutes(api: Api, services: Services): void {
+  const config = { allow: charters };
+  const commits = new GroupCommit<Outcome>(services.db);
+
+  api.post(
+    '/charts/:id',
+    { config, schema: uploadRouteSchema, bodyLimit: MAX_UPLOAD_BYTES },
+    async ({ caller, params, body, bodyBytes, headers }, reply) => {
+      const arrival = await examineUpload(services, {
+        caller,
+        chartId: params.id,
+        upload: body,
+        bytes: bodyBytes,
+        deviceAt: headers[DEVICE_TIME_HEADER],
+      });
+      if (commits.backlog >= MAX_WAITING_UPLOADS) throw new Refusal('unavailable');
+      const outcome = await commits.run((trx) => storeUpload(trx, arrival));
+      if (outcome instanceof Refusal) throw outcome;
+      return 'receipt' in outcome ? outcome.receipt : reply.code(409).send(outcome.conflict);
+    },
+  );
+
+  api.post(
+    '/receipts/check',
+    {
+      config,
+      schema: {
+        summary: 'Ask which uploaded versions are still stored',
+        body: receiptCheckSchema,
+        response: { 200: receiptCheckReplySchema },
+      },
+    },
+    ({ caller, body }) => checkReceipts(services.db, caller.agencyId, body.versions),
+  );
+}
