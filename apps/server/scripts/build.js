@@ -1,11 +1,10 @@
-const { rmSync } = require('node:fs');
-const { join } = require('node:path');
+const { mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } = require('node:fs');
+const { basename, join } = require('node:path');
 const { buildSync } = require('esbuild');
 
 const outdir = join(__dirname, '../dist');
 
-rmSync(outdir, { recursive: true, force: true });
-buildSync({
+const { outputFiles } = buildSync({
   entryPoints: [join(__dirname, '../src/cli.ts')],
   outdir,
   outExtension: { '.js': '.mjs' },
@@ -22,4 +21,15 @@ buildSync({
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
   },
   logLevel: 'warning',
+  write: false,
 });
+
+// Each file is swapped in whole, so that a server that starts during a build finds no half of one.
+mkdirSync(outdir, { recursive: true });
+const stale = new Set(readdirSync(outdir).filter((name) => name.endsWith('.mjs')));
+for (const { path, contents } of outputFiles) {
+  writeFileSync(`${path}.${process.pid}`, contents);
+  renameSync(`${path}.${process.pid}`, path);
+  stale.delete(basename(path));
+}
+for (const name of stale) rmSync(join(outdir, name), { force: true });

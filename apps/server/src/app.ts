@@ -39,14 +39,7 @@ export interface AppOptions {
 }
 
 /** The whole HTTP surface, not yet listening. The caller still owns the database. */
-export async function buildApp({
-  db,
-  now,
-  passwords,
-  webBuilds,
-  log,
-}: AppOptions): Promise<FastifyInstance> {
-  const services: Services = { db, now, passwords, tokens: await loadTokens(db, now) };
+export function buildApp({ db, now, passwords, webBuilds, log }: AppOptions): FastifyInstance {
   const app = Fastify({
     logger: loggerFor(log),
     bodyLimit: MAX_BODY_BYTES,
@@ -67,7 +60,9 @@ export async function buildApp({
   addSecurityHeaders(app);
   describeRoutes(app);
   app.register(cookie);
-  app.register(async (api: Api) => addApi(api, services));
+  app.register(async (api: Api) =>
+    addApi(api, { db, now, passwords, tokens: await loadTokens(db, now) }),
+  );
   app.register(homePage);
   serveWebApps(app, webBuilds);
   return app;

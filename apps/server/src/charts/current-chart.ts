@@ -74,15 +74,13 @@ export async function writeCurrentChart(
 
   for (const group of Object.keys(groupTables) as Group[]) {
     const declared = fieldsIn(group);
-    const rows = [chart[group]]
-      .flat()
-      .map((holder, position) => ({
-        agencyId,
-        chartId,
-        position,
-        serverRev,
-        answers: declaredAnswers(holder, declared),
-      }));
+    const rows = [chart[group]].flat().map((holder, position) => ({
+      agencyId,
+      chartId,
+      position,
+      serverRev,
+      answers: declaredAnswers(holder, declared),
+    }));
     if (rows.length > 0) await trx.insertInto(groupTables[group]).values(rows).execute();
   }
 }

@@ -49,13 +49,17 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   }
 }
 
-function describe({ instancePath, message }: FastifySchemaValidationError, part: string): string {
+function describe(
+  { instancePath, keyword, message }: FastifySchemaValidationError,
+  part: string,
+): string {
   // The keys under `terms` are the patient's conditions and drugs.
   const path = instancePath
     .slice(1)
     .replace(/(terms\/[^/]{0,40}).*/s, '$1')
     .replaceAll('/', '.');
-  return `${path || part}: ${message?.slice(0, 200)}`;
+  // That one message of zod's quotes its input.
+  return `${path || part}: ${keyword === 'unrecognized_keys' ? 'Has a key that does not belong' : message}`;
 }
 
 /** For bytes that are not HTTP. A stalled request is only dropped: to a tablet, 408 is a refusal. */

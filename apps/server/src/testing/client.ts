@@ -1,4 +1,5 @@
-import type { Upload } from '@ems/protocol';
+import { sessionSchema, type Upload, type User } from '@ems/protocol';
+import { credentialsOf } from './agencies';
 
 export const STAND_IN_URL = 'https://ems.example.org';
 
@@ -51,4 +52,16 @@ export class Client {
   upload(upload: Upload): Promise<Answer> {
     return this.post(`/charts/${upload.chart.id}`, upload);
   }
+}
+
+/** A client that carries this user's access token. */
+export async function signInAs(stranger: Client, user: User, deviceId?: string): Promise<Client> {
+  const { body } = await stranger.post('/auth/sign-in', { ...credentialsOf(user), deviceId });
+  return stranger.with({ authorization: `Bearer ${sessionSchema.parse(body).accessToken}` });
+}
+
+/** A client that carries this user's console cookie, as a browser would. */
+export async function signInToConsole(stranger: Client, user: User): Promise<Client> {
+  const { headers } = await stranger.post('/api/session', credentialsOf(user));
+  return stranger.with({ cookie: headers.get('set-cookie')?.split(';')[0] ?? '' });
 }

@@ -3,4 +3,4 @@ export { DEMO_PASSWORD, demoAgency, demoRoster, demoUnits, demoUsers } from '../
 export { credentialsOf, otherAgency, otherUnits, otherUsers } from './agencies';
 export type { Answer, Client } from './client';
 export { StandIn, startStandIn, type StandInOptions, type StoredVersion } from './stand-in';
-export { demoChart, uploadOf } from './uploads';
+export { chartWithVitals, demoChart, uploadAfter, uploadOf } from './uploads';

@@ -7,7 +7,6 @@ import {
   chartOfUpload,
   DEVICE_TIME_HEADER,
   receiptSchema,
-  sessionSchema,
   splitForUpload,
   uploadSchema,
   type Receipt,
@@ -22,8 +21,7 @@ import { demoAgency, demoUsers } from '../demo/demo-agency';
 import type { LogStream } from '../http/log';
 import { webBuildsIn, type WebBuilds } from '../pages/web-apps';
 import type { Db, HeldCopyRow, RevisionRow, VersionRow } from '../storage/tables';
-import { credentialsOf } from './agencies';
-import { Client, STAND_IN_URL } from './client';
+import { Client, signInAs, STAND_IN_URL } from './client';
 import { injectFetch } from './inject-fetch';
 import { cheapPasswords, MemoryStore, seededImage } from './memory-store';
 
@@ -73,12 +71,8 @@ export class StandIn {
   }
 
   /** Calls routes with this user's access token. */
-  async signIn(user: User, deviceId?: string): Promise<Client> {
-    const { body } = await this.stranger.post('/auth/sign-in', {
-      ...credentialsOf(user),
-      deviceId,
-    });
-    return this.stranger.with({ authorization: `Bearer ${sessionSchema.parse(body).accessToken}` });
+  signIn(user: User, deviceId?: string): Promise<Client> {
+    return signInAs(this.stranger, user, deviceId);
   }
 
   /** Also serves on loopback, web builds included. Resolves to an address with no final slash. */
@@ -193,7 +187,7 @@ export class StandIn {
 
   private async build(): Promise<FastifyInstance> {
     const { webBuilds = webBuildsIn(join(__dirname, '../../../..')), log } = this.options;
-    const app = await buildApp({
+    const app = buildApp({
       db: this.db,
       now: this.now,
       passwords: cheapPasswords,

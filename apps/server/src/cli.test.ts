@@ -1,0 +1,79 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { demoChart, demoUsers, uploadOf } from './testing';
+import { signInAs } from './testing/client';
+import { startDemoProcess } from './testing/demo-process';
+import { tempFolder } from './testing/jest-server';
+
+jest.setTimeout(60_000);
+
+const running = [];
+beforeAll(() => void execFileSync(process.execPath, [join(__dirname, '../scripts/build.js')]));
+afterEach(() => Promise.all(running.splice(0).map((demo) => demo.stop('SIGKILL'))));
+
+const newData = () => join(tempFolder(), 'data');
+
+async function start(data, ...args) {
+  const demo = await startDemoProcess('--data', data, ...args);
+  running.push(demo);
+  // The sample call is in the past by this clock, whatever the machine's says.
+  const stranger = demo.stranger.with({ 'x-device-time': '2026-10-07T00:00:00Z' });
+  return { ...demo, medic: await signInAs(stranger, demoUsers.medic) };
+}
+
+test('the demo prints its addresses and accounts, and keeps a chart through a kill', async () => {
+  const data = newData();
+  const first = await start(data);
+  for (const text of [
+    `${first.url}/app/`,
+    `${first.url}/console/`,
+    'DEMO',
+    'medic@example.org',
+    'ambulance-demo',
+  ])
+    expect(first.output).toContain(text);
+  const upload = uploadOf(demoChart());
+  await first.medic.upload(upload);
+  await first.stop('SIGKILL');
+
+  const second = await start(data);
+  expect((await second.medic.get(`/charts/${upload.chart.id}`)).body.chart).toEqual(upload.chart);
+});
+
+test.each(['SIGINT', 'SIGTERM'])('%s lets an upload in flight finish', async (signal) => {
+  const { url, medic, stop } = await start(newData());
+  const upload = uploadOf(demoChart());
+  const headers = { ...medic.headers, 'content-type': 'application/json', expect: '100-continue' };
+  const sending = request(`${url}/charts/${upload.chart.id}`, { method: 'POST', headers });
+  await once(sending, 'continue');
+
+  const exited = stop(signal);
+  const isListening = () =>
+    fetch(`${url}/health`).then(
+      () => true,
+      () => false,
+    );
+  while (await isListening());
+  const [response] = await once(sending.end(JSON.stringify(upload)), 'response');
+  expect([response.resume().statusCode, await exited]).toEqual([200, 0]);
+});
+
+test('two processes on one data folder store each chart once', async () => {
+  const data = newData();
+  const both = [await start(data), await start(data)];
+  const uploads = Array.from({ length: 40 }, () => uploadOf(demoChart()));
+  const replies = await Promise.all(
+    uploads.flatMap((upload) => both.map(({ medic }) => medic.upload(upload))),
+  );
+  expect(replies.map((reply) => reply.body.serverRev)).toEqual(Array(80).fill(1));
+});
+
+test('a port that is taken, or is no port, gets a clear message', async () => {
+  const { port } = new URL((await start(newData())).url);
+  await expect(start(newData(), '--port', port)).rejects.toThrow(
+    new RegExp(`Exit 1: .*Port ${port} is in use`, 's'),
+  );
+  await expect(start(newData(), '--port', 'eighty')).rejects.toThrow('A port is a number');
+});

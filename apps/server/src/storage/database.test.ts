@@ -1,0 +1,156 @@
+import {
+  cpSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { chartWithVitals, demoChart, demoUsers, uploadAfter, uploadOf } from '../testing';
+import { signInAs } from '../testing/client';
+import { startOnDisk, startServer, tempFolder } from '../testing/jest-server';
+import { SCHEMA_VERSION } from './migrate';
+import { DATABASE_FILE, openDatabase } from './open-database';
+
+const newData = () => join(tempFolder(), 'data');
+
+async function closedDatabase() {
+  const data = newData();
+  await (await openDatabase({ data })).destroy();
+  return data;
+}
+
+test('the key is made beside the data folder for its owner alone, and commits are flushed', async () => {
+  const data = newData();
+  const db = await openDatabase({ data: `${data}/` });
+  expect(statSync(`${data}.key`).mode & 0o777).toBe(0o600);
+  expect((await sql`pragma synchronous`.execute(db)).rows).toEqual([{ synchronous: 2 }]);
+  await db.destroy();
+});
+
+test('a missing key is never replaced over an existing database', async () => {
+  const data = await closedDatabase();
+  rmSync(`${data}.key`);
+  await expect(openDatabase({ data })).rejects.toThrow('Put the key back');
+  expect(existsSync(`${data}.key`)).toBe(false);
+});
+
+test.each([
+  ['0'.repeat(64), 'does not open'],
+  ["x'; --", 'is not a key file'],
+])('the key %s is refused, and the database is left as it was', async (key, message) => {
+  const data = await closedDatabase();
+  const before = readFileSync(join(data, DATABASE_FILE));
+  const keyFile = join(tempFolder(), 'other.key');
+  writeFileSync(keyFile, key);
+  await expect(openDatabase({ data, keyFile })).rejects.toThrow(message);
+  expect(readFileSync(join(data, DATABASE_FILE)).equals(before)).toBe(true);
+});
+
+test('a key inside the data folder is refused', async () => {
+  const data = newData();
+  await expect(openDatabase({ data, keyFile: join(data, 'key') })).rejects.toThrow(
+    'outside the data folder',
+  );
+});
+
+test('a database from a newer program is refused with a clear message', async () => {
+  const data = newData();
+  const db = await openDatabase({ data });
+  await sql`insert into kysely_migration values ('999-future', '2099-01-01T00:00:00Z')`.execute(db);
+  await db.destroy();
+  await expect(openDatabase({ data })).rejects.toThrow('written by a newer ems-chart');
+});
+
+test.each(Array.from({ length: SCHEMA_VERSION }, (_, n) => n + 1))(
+  'a stored database of schema %i opens whole and takes uploads',
+  async (version) => {
+    const folder = tempFolder();
+    cpSync(join(__dirname, `fixtures/schema-${version}`), folder, { recursive: true });
+    const view = JSON.parse(readFileSync(join(folder, 'chart-view.json'), 'utf8'));
+    const { id } = view.chart;
+    const { stranger, medic } = await startOnDisk(join(folder, 'data'));
+    const admin = await signInAs(stranger, demoUsers.admin);
+
+    expect((await admin.post('/api/audit/search', { chartId: id })).body.entries).toHaveLength(4);
+    expect((await admin.get(`/api/charts/${id}`)).body).toMatchObject(view);
+    expect(
+      (await admin.post('/api/charts/search', { text: 'sampleman' })).body.charts,
+    ).toMatchObject([{ id }]);
+    expect((await medic.upload(uploadAfter(view, 3, demoChart({ id })))).body.serverRev).toBe(3);
+  },
+);
+
+test('a full disk is reported, fails only the upload that does not fit, and corrupts nothing', async () => {
+  const { db, medic } = await startOnDisk(newData());
+  const [{ page_count: pages }] = (await sql`pragma page_count`.execute(db)).rows;
+  await sql.raw(`pragma max_page_count = ${pages + 12}`).execute(db);
+  const [before, large, after] = [demoChart(), chartWithVitals(1000), demoChart()].map((chart) =>
+    uploadOf(chart),
+  );
+
+  const replies = await Promise.all([before, large, after].map((upload) => medic.upload(upload)));
+  expect(replies.map((reply) => reply.body.code ?? reply.status)).toEqual([
+    200,
+    'storageFull',
+    200,
+  ]);
+  expect((await sql`pragma integrity_check`.execute(db)).rows).toEqual([{ integrity_check: 'ok' }]);
+  expect(await db.selectFrom('vitalSets').select('chartId').execute()).toHaveLength(2);
+
+  await sql`pragma max_page_count = 1000000`.execute(db);
+  expect((await medic.upload(large)).body.serverRev).toBe(1);
+});
+
+test.each(['revisions', 'heldCopies', 'audit'])(
+  '%s cannot be changed or deleted',
+  async (table) => {
+    const { server, medic } = await startServer();
+    const chart = demoChart();
+    for (const rev of [1, 2]) await medic.upload(uploadOf(chart, { rev }));
+    const refusal = { message: `${table} is append-only` };
+    await expect(
+      server.db.updateTable(table).set({ chartId: 'x' }).execute(),
+    ).rejects.toMatchObject(refusal);
+    await expect(server.db.deleteFrom(table).execute()).rejects.toMatchObject(refusal);
+  },
+);
+
+test('no patient text, token or password is readable in the files or the log', async () => {
+  const data = newData();
+  const { db, log, medic, stranger } = await startOnDisk(data);
+  const chart = demoChart();
+  await medic.upload(uploadOf(chart));
+  await medic.upload(uploadOf({ ...chart, vitals: [] }));
+  await medic.post(`/charts/${chart.id}`, '{"lastName": Sampleman}');
+  await stranger.get('/charts/Sampleman?name=Sampleman');
+  await stranger.post('/auth/sign-in', {
+    agencyCode: 'DEMO',
+    email: 'x',
+    password: 'ambulance-demo',
+  });
+  // A fault whose message quotes a patient.
+  await sql`create trigger fault before insert on charts begin select raise(abort, 'Sampleman'); end`.execute(
+    db,
+  );
+  expect((await medic.upload(uploadOf(demoChart()))).body).toEqual({
+    code: 'serverFault',
+    message: 'The server failed; try again',
+  });
+
+  expect(log.join('')).toMatch(/invalidChart.*serverFault/s);
+  const files = readdirSync(data).map((name) => readFileSync(join(data, name), 'latin1'));
+  const written = [...files, ...log].join('').toLowerCase();
+  for (const secret of [
+    'sampleman',
+    'chest pressure',
+    '1962-03-14',
+    'ambulance-demo',
+    medic.headers.authorization.slice(-20),
+  ]) {
+    expect([secret, written.includes(secret.toLowerCase())]).toEqual([secret, false]);
+  }
+});

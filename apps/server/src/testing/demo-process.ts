@@ -1,0 +1,40 @@
+import { spawn } from 'node:child_process';
+import { join } from 'node:path';
+import { Client, STAND_IN_URL } from './client';
+
+export const EMS_CHART = join(__dirname, '../../../../bin/ems-chart.js');
+
+export interface DemoProcess {
+  url: string;
+  output: string;
+  stranger: Client;
+  /** Resolves to the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Runs the built `ems-chart demo` on a free port. Rejects with its output if it does not start. */
+export function startDemoProcess(...args: string[]): Promise<DemoProcess> {
+  const child = spawn(process.execPath, [EMS_CHART, 'demo', '--port', '0', ...args]);
+  const exited = new Promise<number | null>((resolve) => child.on('close', resolve));
+  let output = '';
+  child.stderr.on('data', (text) => (output += text));
+  return new Promise((resolve, reject) => {
+    void exited.then((code) => reject(new Error(`Exit ${code}: ${output}`)));
+    child.stdout.on('data', (text) => {
+      output += text;
+      const url = /http:\/\/localhost:\d+/.exec(output)?.[0];
+      if (!url) return;
+      resolve({
+        url,
+        output,
+        stranger: new Client((address, init) =>
+          fetch(String(address).replace(STAND_IN_URL, url), init),
+        ),
+        stop(signal = 'SIGTERM') {
+          child.kill(signal);
+          return exited;
+        },
+      });
+    });
+  });
+}
