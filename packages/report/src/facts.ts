@@ -1,4 +1,4 @@
-import { appliesToCall, slotsOf, type Field, type Slot } from '@ems/chart';
+import { answerIn, appliesToCall, isAnswered, slotsOf, type Field, type Slot } from '@ems/chart';
 import { html, type Content, type Html } from './html';
 import { isAnsweredIn, labelFor, renderAnswer, type Reading } from './reading';
 
@@ -30,7 +30,9 @@ export function renderFacts(among: readonly Field[], reading: Reading): Content 
 }
 
 function isLeftOpen({ field, holder }: Slot, { chart }: Reading): boolean {
-  const isCovered = field.orElse !== undefined && isAnsweredIn(holder, { key: field.orElse });
+  const alternative = field.orElse ? answerIn(holder, { key: field.orElse }) : undefined;
+  // An unticked NKDA says nothing about allergies.
+  const isCovered = isAnswered(alternative) && alternative !== false;
   return !isAnsweredIn(holder, field) && !isCovered && appliesToCall(field, chart);
 }
 

@@ -25,11 +25,12 @@ function patientName({ chart }: Reading): string {
 }
 
 /** Repeats at the top of every printed page, since pages get separated. */
-export function renderRunningHead(reading: Reading): Html {
+export function renderRunningHead(reading: Reading, isHeldCopy: boolean): Html {
   const { patient, incidentNumber } = reading.chart;
   return html`<div class="pcr-running" aria-hidden="true">
     <div>
       <span>${patientName(reading)}${patient.dob && ` · born ${formatDate(patient.dob)}`}</span>
+      ${isHeldCopy && html`<span>Held copy, not the current chart</span>`}
       <span>Incident ${incidentNumber ?? 'not recorded'}</span>
     </div>
   </div>`;

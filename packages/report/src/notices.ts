@@ -33,7 +33,7 @@ export function renderNotices(reading: Reading, isHeldCopy: boolean): Content {
     reading.chart.emergency &&
       renderNotice(
         'Emergency chart',
-        'It was begun without a checked PIN or password, so its author is who the writer said they were.',
+        'It was begun without a checked PIN or password, so its author’s identity was not verified.',
       ),
     renderEditedAfterSigning(reading),
   ];

@@ -50,11 +50,16 @@
   white-space: pre-wrap;
 }
 
+.pcr time,
 .pcr-when {
   white-space: nowrap;
 }
 
 .pcr-note {
+  margin-top: 0.5em;
+}
+
+.pcr-note + .pcr-facts {
   margin-top: 0.5em;
 }
 
@@ -126,7 +131,7 @@
 .pcr-facts {
   display: flex;
   flex-wrap: wrap;
-  gap: 0.55em 2.2em;
+  gap: 0.55em 1.8em;
 }
 
 .pcr-facts > div {
@@ -186,8 +191,10 @@
 
 .pcr :is(th, td) {
   border-bottom: 1px solid var(--pcr-rule);
-  overflow-wrap: normal;
-  padding: 0.3em 0.9em 0.3em 0;
+  /* Words stay whole, unless one is longer than this. */
+  max-width: 16em;
+  overflow-wrap: break-word;
+  padding: 0.3em 0.7em 0.3em 0;
   text-align: left;
   vertical-align: baseline;
 }
@@ -207,9 +214,9 @@
   display: inline-block;
 }
 
-.pcr [data-section='interventions'] td:not(:first-child) {
-  min-width: 5.5em;
-  overflow-wrap: anywhere;
+.pcr [data-section='vitals'] td > small,
+.pcr [data-section='vitals'] td > small .pcr-answer {
+  white-space: nowrap;
 }
 
 /* Signatures */
@@ -304,5 +311,10 @@
 
   .pcr-table {
     overflow: visible;
+  }
+
+  /* Paper cannot scroll, so the columns together must fit it. */
+  .pcr :is(th, td) {
+    max-width: 14em;
   }
 }

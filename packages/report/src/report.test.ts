@@ -110,6 +110,9 @@ test('an unanswered question never reads as a negative finding', () => {
   );
   expect(textOf(markup)).toContain('Allergies not recorded');
   expect(textOf(markup)).not.toMatch(/No known|None/);
+  expect(section('history', render({ history: { nkda: false } }))).toMatch(
+    /Not recorded:.*Drug allergies/,
+  );
 });
 
 test('stated absences and qualifiers are shown', () => {

@@ -47,13 +47,13 @@ const absorbed = Object.values(layouts).map((layout) => layout.absorbs);
 
 /** The chart as an HTML fragment, to be styled by `@ems/report/report.css`. */
 export function renderReport(chart: Chart, context: ReportContext): string {
+  const { isHeldCopy = false } = context;
   const reading = readingOf(chart);
   const sections = sectionIds.filter((id) => !absorbed.includes(id));
   return html`<article class="pcr">
-    ${renderRunningHead(reading)}
+    ${renderRunningHead(reading, isHeldCopy)}
     <div class="pcr-body">
-      ${renderHeader(reading, context.agencyName)}
-      ${renderNotices(reading, context.isHeldCopy ?? false)}
+      ${renderHeader(reading, context.agencyName)} ${renderNotices(reading, isHeldCopy)}
       ${sections.map((id) => renderSection(id, reading))} ${renderUnknown(chart)}
       ${renderFooter(chart, context)}
     </div>
