@@ -33,7 +33,7 @@ const columns: Column<AuditEntry>[] = [
   { heading: 'User', cell: (entry) => entry.userName },
   { heading: 'Chart or subject', cell: describeSubject },
   { heading: 'Tablet', cell: ({ deviceId }) => deviceId && tabletName(deviceId) },
-  { heading: 'Reported by', cell: ({ source }) => (source === 'tablet' ? 'Tablet' : 'Server') },
+  { heading: 'Source', cell: ({ source }) => (source === 'tablet' ? 'Tablet' : 'Server') },
   {
     heading: 'Tablet’s clock',
     cell: ({ deviceAt }) => deviceAt && `${formatDateTime(deviceAt)} ${formatOffset(deviceAt)}`,

@@ -1,4 +1,4 @@
-import { chartOfUpload, type ChartVersion } from '@ems/protocol';
+import { chartOfUpload, type ChartVersion, type ChartView } from '@ems/protocol';
 import { renderReport } from '@ems/report';
 import { useMemo, type ReactNode } from 'react';
 import { formatLocalTimeWithOffset } from '../kit/local-time';
@@ -10,7 +10,7 @@ export function describeUpload({ uploadedBy, receivedAt }: ChartVersion): string
 }
 
 interface ReportProps {
-  version: ChartVersion;
+  version: ChartVersion | ChartView;
   /** `Revision 2` or `Held copy 1`. */
   name: string;
   isHeldCopy?: boolean;
@@ -19,7 +19,9 @@ interface ReportProps {
 export function Report({ version, name, isHeldCopy }: ReportProps): ReactNode {
   const agencyName = useSession().agency.name;
   const markup = useMemo(() => {
-    const provenance = `${name}, ${describeUpload(version)}.`;
+    const isContested = 'heldCopies' in version && version.heldCopies.length > 0;
+    const caveat = isContested ? ' A conflicting version is held in the console.' : '';
+    const provenance = `${name}, ${describeUpload(version)}.${caveat}`;
     return { __html: renderReport(chartOfUpload(version), { agencyName, provenance, isHeldCopy }) };
   }, [version, name, agencyName, isHeldCopy]);
   // The renderer escapes all that was typed.

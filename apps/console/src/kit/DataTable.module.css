@@ -39,6 +39,27 @@
   font-weight: 700;
 }
 
+.rowButton {
+  background: var(--key);
+  border: 1px solid var(--edge);
+  border-radius: 6px;
+  color: inherit;
+  cursor: pointer;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 700;
+  height: 30px;
+  padding: 0 12px;
+}
+
+.rowButton:is(:hover, :active) {
+  border-color: var(--cyan);
+  color: var(--cyan);
+}
+
+.rowButton + .rowButton {
+  margin-left: 6px;
+}
+
 .rowLink {
   font-weight: inherit;
 }
@@ -51,11 +72,13 @@
 
 @media (min-width: 760px) {
   .table td {
-    min-width: 6.5em;
+    /* Words stay whole, unless one is longer than this. */
+    max-width: 22em;
+    overflow-wrap: break-word;
   }
 
   .table td[data-kind='title'] {
-    min-width: 8em;
+    min-width: 7.5em;
   }
 
   .table td:is([data-kind='tight'], [data-kind='actions']) {
@@ -66,6 +89,16 @@
     padding-block: 2px;
     text-align: right;
     width: 1%;
+  }
+}
+
+@media (min-width: 760px) and (max-width: 999px) {
+  .table {
+    font-size: 0.875rem;
+  }
+
+  .table :is(th, td) {
+    padding-inline: 8px;
   }
 }
 
@@ -98,7 +131,7 @@
     padding-top: 6px;
   }
 
-  .table td[data-kind='actions'] button {
+  .rowButton {
     min-height: 44px;
   }
 

@@ -1,5 +1,5 @@
-import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
+import classes from './DataTable.module.css';
 
 interface RowButtonProps {
   action: string;
@@ -8,10 +8,16 @@ interface RowButtonProps {
   onClick: () => void;
 }
 
+/** A plain button, because hundreds of Mantine's make a long list slow to open. */
 export function RowButton({ action, subject, onClick }: RowButtonProps): ReactNode {
   return (
-    <Button variant="default" size="xs" aria-label={`${action} ${subject}`} onClick={onClick}>
+    <button
+      type="button"
+      className={classes.rowButton}
+      aria-label={`${action} ${subject}`}
+      onClick={onClick}
+    >
       {action}
-    </Button>
+    </button>
   );
 }

@@ -1,4 +1,3 @@
-import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 /** Word, icon and colour together. */
@@ -10,7 +9,7 @@ export function Status({
   otherwise: string;
 }): ReactNode {
   return (
-    <Text span c={isActive ? 'var(--green)' : 'var(--amber)'} fw={isActive ? 400 : 700}>
+    <span style={isActive ? { color: 'var(--green)' } : { color: 'var(--amber)', fontWeight: 700 }}>
       <svg viewBox="0 0 12 12" width="12" height="12" fill="none" aria-hidden>
         <path
           d={isActive ? 'M1.5 6.5l3 3 6-7' : 'M2 2l8 8M10 2l-8 8'}
@@ -19,6 +18,6 @@ export function Status({
         />
       </svg>{' '}
       {isActive ? 'Active' : otherwise}
-    </Text>
+    </span>
   );
 }

@@ -48,6 +48,15 @@ body {
   color: var(--ink);
 }
 
+.mantine-Modal-content {
+  border: 1px solid var(--edge);
+}
+
+.mantine-Fieldset-legend {
+  font-weight: 700;
+  margin: 0;
+}
+
 .mantine-Modal-title {
   font-size: 1.125rem;
   font-weight: 700;
@@ -63,7 +72,7 @@ body {
   background: var(--panel);
   border: 1px solid var(--rule);
   border-radius: 6px;
-  overflow: hidden;
+  overflow-x: auto;
 }
 
 @media print {

@@ -45,7 +45,7 @@ export function ItemDialog({ listName, item, onSaved, onCancel }: ItemDialogProp
         <Stack gap="sm">
           <TextInput
             label="Name"
-            description="Charts already written keep the name they were written with."
+            description={item && 'Charts already written keep the old name.'}
             data-autofocus
             error={errors.label?.message}
             {...register('label')}

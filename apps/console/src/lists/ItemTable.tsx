@@ -1,5 +1,4 @@
 import type { ListName, PickListItem } from '@ems/chart';
-import { Group } from '@mantine/core';
 import { memo, type ReactNode } from 'react';
 import { DataTable, type Column } from '../kit/DataTable';
 import { RowButton } from '../kit/RowButton';
@@ -48,14 +47,14 @@ export const ItemTable = memo(function ItemTable(props: ItemTableProps): ReactNo
       heading: 'Actions',
       kind: 'actions',
       cell: (item) => (
-        <Group gap={6} wrap="nowrap" display="inline-flex">
+        <>
           <RowButton action="Edit" subject={item.label} onClick={() => onEdit(item)} />
           <RowButton
             action={item.active ? 'Deactivate' : 'Reactivate'}
             subject={item.label}
             onClick={() => onSave({ ...item, active: !item.active })}
           />
-        </Group>
+        </>
       ),
     },
   ];

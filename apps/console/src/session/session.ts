@@ -1,7 +1,9 @@
+import { MINUTE_MS } from '@ems/chart';
 import { consoleSessionSchema, type ConsoleSession, type Credentials } from '@ems/protocol';
+import { useIdle } from '@mantine/hooks';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { useNavigate } from 'react-router';
 import { endSession, queryClient, sessionKey, type SessionState } from '../api/query-client';
 import { isRefusal, request, send } from '../api/request';
@@ -31,6 +33,16 @@ export function useSessionState(): UseQueryResult<SessionState> {
   return useQuery({ queryKey: sessionKey, queryFn: loadSession, staleTime: Infinity });
 }
 
+const IDLE_MINUTES = 30;
+
+/** The server ends an idle session too, but cannot take a chart off an unattended screen. */
+export function useIdleEnd(): void {
+  const isIdle = useIdle(IDLE_MINUTES * MINUTE_MS, { initialState: false });
+  useEffect(() => {
+    if (isIdle) endSession(`You were away for ${IDLE_MINUTES} minutes. Sign in to carry on.`);
+  }, [isIdle]);
+}
+
 export function useSignIn(): UseMutationResult<ConsoleSession, Error, Credentials> {
   return useMutation({
     mutationFn: (credentials) => request(consoleSessionSchema, 'POST', '/session', credentials),
@@ -46,7 +58,7 @@ export function useSignOut(): UseMutationResult<unknown, Error, void> {
       endSession();
       otherTabs.postMessage(null);
       // The next person must not land on this one's chart.
-      return navigate('/');
+      return navigate('/charts');
     },
   });
 }

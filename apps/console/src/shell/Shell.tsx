@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { NavLink, Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { SearchTextProvider } from '../charts/search-text';
 import { Failure } from '../kit/states';
-import { useSession, useSignOut } from '../session/session';
+import { useIdleEnd, useSession, useSignOut } from '../session/session';
 import { Bar } from './Bar';
 import classes from './Shell.module.css';
 
@@ -17,6 +17,7 @@ const administratorsPages = [
 export function Shell(): ReactNode {
   const { user, agency } = useSession();
   const signOut = useSignOut();
+  useIdleEnd();
   const main = useRef<HTMLElement>(null);
   const { pathname } = useLocation();
   // Following a link removes it, which would leave a keyboard user at the top of the document.
