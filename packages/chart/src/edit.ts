@@ -1,4 +1,4 @@
-import { isAnswered, type Answer } from './answer';
+import { isAbsence, isAnswered, type Answer } from './answer';
 import type { Chart, Row } from './chart';
 import { fields } from './fields';
 import type { Field, RowGroup } from './fields/kinds';
@@ -73,6 +73,9 @@ function answered(chart: Chart, field: Field, answer: Answer | undefined): Chart
   // An allergy that comes to light overrides NKDA. The reverse never erases an allergy.
   if (field === fields.history.allergies && isAnswered(answer)) {
     group = withAnswer(group, fields.history.nkda, undefined);
+  }
+  if (field === fields.history.nkda && answer === true && isAbsence(chart.history.allergies)) {
+    group = withAnswer(group, fields.history.allergies, undefined);
   }
   return { ...chart, [field.group]: group };
 }

@@ -12,7 +12,7 @@ export * from './rules/check-chart';
 export { isError, refusesUpload, type Issue } from './rules/issue';
 export * from './rules/progress';
 export { isImplausible } from './rules/ranges';
-export { appliesToCall, isRequired, type Policy } from './rules/required';
+export { appliesToCall, type Policy } from './rules/required';
 export * from './schema';
 export * from './sections';
 export { codesUsed, dispositionMeaning, labelOf, termOf, withTerms, type UsedCode } from './terms';

@@ -22,7 +22,7 @@ export function appliesToCall(field: Field, chart: Chart): boolean {
   return needs === undefined || happened(chart, needs);
 }
 
-export function isRequired(field: Field, chart: Chart, policy: Policy): boolean {
+function isRequired(field: Field, chart: Chart, policy: Policy): boolean {
   const isAskedFor = field.required === true || policy.requiredFields.includes(field.name);
   return isAskedFor && field.kind !== 'image' && appliesToCall(field, chart);
 }
@@ -32,12 +32,13 @@ export function checkAnswered(slot: Slot, chart: Chart, policy: Policy): Issue[]
   if (isAnswered(answer) || !isRequired(field, chart, policy)) return [];
   const alternative = field.orElse ? answerIn(holder, { key: field.orElse }) : undefined;
   if (isAnswered(alternative) && alternative !== false) return [];
-  return [errorAt([slot], 'missing', `${requiredName(field)} is required`)];
+  return [errorAt([slot], 'missing', missingMessage(field))];
 }
 
-function requiredName({ kind, label, group }: Field): string {
-  if (kind === 'flag') return `An answer to "${label}"`;
-  return kind === 'instant' && !group ? `${label} time` : label;
+function missingMessage({ kind, label, group }: Field): string {
+  if (kind === 'flag') return `An answer to "${label}" is required`;
+  if (kind === 'instant' && !group) return `${label} time is required`;
+  return `${label} ${label.endsWith('s') ? 'are' : 'is'} required`;
 }
 
 function missingRow(group: 'vitals' | 'signatures', message: string): Issue {

@@ -45,24 +45,22 @@ export function timeContext(
 }
 
 /**
- * The instants that a typed `HHMM` can mean: none for an impossible time, and two for a repeated
- * daylight-saving hour that the call's order does not settle.
+ * The instants that a typed `HHMM` can mean: none for an impossible or skipped time, and two for
+ * a repeated daylight-saving hour that the call's order does not settle.
  */
 export function resolveTypedTime(digits: string, context: TimeContext): Instant[] {
   const match = /^([01]\d|2[0-3])([0-5]\d)$/.exec(digits);
   if (!match) return [];
   const { anchor, nowMs, offsetAt } = context;
   const wallMs = Date.parse(`${localDate(anchor)}T${match[1]}:${match[2]}:00Z`);
-  const distance = (moments: number[]): number =>
-    Math.min(...moments.map((ms) => Math.abs(ms - Date.parse(anchor))));
-  const [nearest = []] = [-DAY_MS, 0, DAY_MS]
-    .map((shift) => momentsShowing(wallMs + shift, offsetAt))
-    .filter((moments, day) => day === 0 || moments.every((ms) => ms <= nowMs + LIKELY_SLIP_MS))
+  // Within an hour is near enough to pick the day.
+  const roughly = (wall: number): number => wall - offsetAt(Date.parse(anchor)) * MINUTE_MS;
+  const distance = (wall: number): number => Math.abs(roughly(wall) - Date.parse(anchor));
+  const [nearest = wallMs - DAY_MS] = [wallMs - DAY_MS, wallMs, wallMs + DAY_MS]
+    .filter((wall) => roughly(wall) <= Math.max(nowMs, Date.parse(anchor)) + LIKELY_SLIP_MS)
     .sort((a, b) => distance(a) - distance(b));
-  // The hour that the spring change skips exists on the days around it, but was not meant there.
-  if (distance(nearest) > DAY_MS - LIKELY_SLIP_MS && isSkipped(wallMs, offsetAt)) return [];
 
-  const candidates = nearest.map((ms) => keptInOrder(ms, context));
+  const candidates = momentsShowing(nearest, offsetAt).map((ms) => keptInOrder(ms, context));
   const fitting = candidates.filter((ms) => fitsCall(ms, context));
   return (fitting.length > 0 ? fitting : candidates).map((ms) => toInstant(ms, offsetAt(ms)));
 }
@@ -86,10 +84,6 @@ function momentsShowing(wallMs: number, offsetAt: OffsetAt): number[] {
   return [...offsets]
     .filter((offset) => offsetAt(wallMs - offset * MINUTE_MS) === offset)
     .map((offset) => wallMs - offset * MINUTE_MS);
-}
-
-function isSkipped(wallMs: number, offsetAt: OffsetAt): boolean {
-  return momentsShowing(wallMs, offsetAt).length === 0;
 }
 
 /** Crews see only minutes, so unseen seconds must not put two equal times out of order. */

@@ -1,0 +1,1 @@
+export { ChartScope as default } from '../../../editor/ChartScope';

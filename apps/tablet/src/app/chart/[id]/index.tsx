@@ -1,0 +1,1 @@
+export { ChartEditor as default } from '../../../editor/ChartEditor';

@@ -1,0 +1,1 @@
+export { InterventionEntry as default } from '../../../treatments/InterventionEntry';

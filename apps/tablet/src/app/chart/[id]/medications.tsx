@@ -1,0 +1,1 @@
+export { MedicationEntry as default } from '../../../treatments/MedicationEntry';

@@ -1,0 +1,1 @@
+export { ValidationReview as default } from '../../../review/ValidationReview';

@@ -1,0 +1,1 @@
+export { SignatureCapture as default } from '../../../signatures/SignatureCapture';

@@ -1,0 +1,1 @@
+export { VitalsEntry as default } from '../../../vitals/VitalsEntry';

@@ -1,0 +1,1 @@
+export { ChartList as default } from '../chart-list/ChartList';

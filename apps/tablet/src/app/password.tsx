@@ -1,0 +1,1 @@
+export { PasswordAgain as default } from '../sign-in/SignIn';

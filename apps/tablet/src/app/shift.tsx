@@ -1,0 +1,1 @@
+export { ChangeShift as default } from '../shift/ShiftSetup';

@@ -1,0 +1,136 @@
+import type { ChartStatus } from '@ems/chart';
+import type { ChartSummary } from '@ems/device';
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Alerts } from '../kit/Alerts';
+import { Icon } from '../kit/Icon';
+import { Key } from '../kit/Key';
+import { layout } from '../kit/layout';
+import { Footer, Screen } from '../kit/Screen';
+import { Notice } from '../kit/Status';
+import { Text } from '../kit/Text';
+import { sizes } from '../kit/theme';
+import { showFailure } from '../kit/toast';
+import { useAction } from '../kit/use-action';
+import { useDevice, useDeviceState, useSession } from '../shell/device-context';
+import { ClockWarning } from '../sync/ClockWarning';
+import { SyncBanner } from '../sync/SyncBanner';
+import { ChartRow, openChart } from './ChartRow';
+import { UpdateOffer } from './UpdateOffer';
+
+/** What needs the crew comes first, where a month of uploaded charts cannot bury it. */
+const groupOrder: readonly ChartStatus[] = ['Error', 'Draft', 'Complete', 'Uploaded'];
+
+export function ChartList(): ReactNode {
+  const device = useDevice();
+  const { run } = useAction(showFailure);
+  const startChart = (): void => run(() => device.charts.create().then(openChart));
+  const actions = (
+    <>
+      <Key name="Lock" icon="lock" onPress={() => device.session.lock()} />
+      <Key name="Settings" icon="settings" onPress={() => router.navigate('/settings')} />
+    </>
+  );
+  return (
+    <Screen title={<ShiftTitle />} actions={actions}>
+      <SyncBanner />
+      <View style={layout.fill}>
+        <GroupedCharts />
+        <Alerts />
+      </View>
+      <Footer>
+        <UpdateOffer />
+        <Key
+          big
+          once
+          look="primary"
+          icon="add"
+          label="New Chart"
+          onPress={startChart}
+          style={styles.start}
+        />
+      </Footer>
+    </Screen>
+  );
+}
+
+function ShiftTitle(): ReactNode {
+  const { session, catalog } = useDeviceState();
+  const unit = session?.shift && catalog.lookUp('unit', session.shift.unitId)?.label;
+  return (
+    <>
+      <Text variant="heading">Charts</Text>
+      <Text tone="softInk" numberOfLines={1}>
+        {[unit, session?.user.displayName].filter(Boolean).join(' · ')}
+      </Text>
+    </>
+  );
+}
+
+function GroupedCharts(): ReactNode {
+  const { charts } = useDeviceState();
+  const sections = useMemo(
+    () =>
+      groupOrder
+        .map((key) => ({ key, data: charts.filter(({ status }) => status === key) }))
+        .filter(({ data }) => data.length > 0),
+    [charts],
+  );
+  return (
+    <SectionList<ChartSummary, (typeof sections)[number]>
+      sections={sections}
+      contentContainerStyle={styles.list}
+      stickySectionHeadersEnabled={false}
+      windowSize={3}
+      renderItem={({ item }) => <ChartRow chart={item} />}
+      renderSectionHeader={({ section }) => (
+        <Text role="heading" variant="strong" tone="softInk">
+          {section.key} ({section.data.length})
+        </Text>
+      )}
+      ListHeaderComponent={Notices}
+      ListEmptyComponent={NoCharts}
+    />
+  );
+}
+
+function Notices(): ReactNode {
+  return (
+    <View style={layout.stack}>
+      {useSession()?.access === 'emergency' && (
+        <Notice
+          tone="amber"
+          message="Emergency charting. Your stored charts open with your password."
+        >
+          <Key label="Enter password" onPress={() => router.navigate('/password')} />
+        </Notice>
+      )}
+      <ClockWarning />
+    </View>
+  );
+}
+
+function NoCharts(): ReactNode {
+  return (
+    <View style={styles.empty}>
+      <Icon name="pen" tone="softInk" size={56} />
+      <Text style={styles.hint}>No charts yet. Tap New Chart to begin.</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 960,
+    alignSelf: 'center',
+    paddingHorizontal: sizes.margin,
+    paddingVertical: 4,
+    gap: sizes.gap,
+  },
+  start: { flexGrow: 1, maxWidth: 396 },
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: sizes.margin },
+  hint: { fontSize: 22, lineHeight: 30, textAlign: 'center' },
+});

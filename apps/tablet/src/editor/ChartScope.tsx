@@ -1,0 +1,43 @@
+import { Refusal } from '@ems/device';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { proxy } from 'valtio';
+import { dismissToast, showFailure } from '../kit/toast';
+import { useDevice } from '../shell/device-context';
+import { ScreenStack } from '../shell/ScreenStack';
+import { EditorContext, type Editor, type EditorPlace } from './editor-context';
+
+/** Holds one chart open for the editor and for every form stacked on it. */
+export function ChartScope(): ReactNode {
+  const { charts } = useDevice();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [editor, setEditor] = useState<Editor | 'refused'>();
+
+  useEffect(() => {
+    const opening = charts.open(id);
+    opening.then(
+      (open) => setEditor({ open, place: proxy<EditorPlace>({ hasReviewed: false }) }),
+      (error: unknown) => {
+        // An address left over from another user is not this user's fault, and needs no message.
+        if (!(error instanceof Refusal)) showFailure(error);
+        setEditor('refused');
+      },
+    );
+    return () => {
+      // An Undo must not outlive the chart that it would change.
+      dismissToast();
+      void opening.then(
+        (open) => open.close().catch(showFailure),
+        () => undefined,
+      );
+    };
+  }, [charts, id]);
+
+  if (editor === 'refused') return <Redirect href="/" />;
+  if (editor?.open.id !== id) return null;
+  return (
+    <EditorContext value={editor}>
+      <ScreenStack />
+    </EditorContext>
+  );
+}

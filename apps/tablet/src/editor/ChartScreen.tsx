@@ -1,0 +1,116 @@
+import { fields, formatAge, formatAnswer, formatPatientName, summarizeAllergies } from '@ems/chart';
+import type { OpenChartSnapshot } from '@ems/device';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../kit/Icon';
+import { layout } from '../kit/layout';
+import { Screen } from '../kit/Screen';
+import { Status } from '../kit/Status';
+import { Text } from '../kit/Text';
+import { sizes, useScreenSize } from '../kit/theme';
+import { useDeviceState } from '../shell/device-context';
+import { connectionLook } from '../sync/sync-looks';
+import { useChart } from './editor-context';
+
+interface Props {
+  onBack: () => void;
+  backName: string;
+  children: ReactNode;
+}
+
+/** Every screen of a chart keeps the patient, the allergies and the saved state in view. */
+export function ChartScreen({ onBack, backName, children }: Props): ReactNode {
+  const isPhone = useScreenSize() === 'phone';
+  const alerts = (
+    <View style={[layout.line, isPhone ? styles.strip : styles.beside]}>
+      <Allergies />
+      <SavedState />
+    </View>
+  );
+  return (
+    <Screen
+      onBack={onBack}
+      backName={backName}
+      strip={isPhone && alerts}
+      title={
+        <View style={layout.line}>
+          <Patient />
+          {!isPhone && alerts}
+        </View>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
+
+function describePatient({ chart }: OpenChartSnapshot): string {
+  const { sex, weightKg } = chart.patient;
+  return [
+    formatAge(chart),
+    sex === 'Unknown' ? 'Sex unknown' : sex,
+    // A bare "Refused" would not say what was refused.
+    formatAnswer(fields.patient.weightKg, weightKg, chart.terms)
+      .replace(/^\D+$/, '')
+      .replace(', estimated', ' est.'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function Patient(): ReactNode {
+  const name = useChart(({ chart }) => formatPatientName(chart.patient));
+  const details = useChart(describePatient);
+  return (
+    <View style={layout.fill}>
+      <Text variant="strong" numberOfLines={1} style={styles.name}>
+        {name || 'No name yet'}
+      </Text>
+      <Text tone="softInk" numberOfLines={1}>
+        {details || 'No age or weight yet'}
+      </Text>
+    </View>
+  );
+}
+
+function Allergies(): ReactNode {
+  const text = useChart(({ chart }) => summarizeAllergies(chart).text);
+  const hasAllergy = useChart(({ chart }) => summarizeAllergies(chart).hasAllergy);
+  return (
+    <View style={[layout.fill, styles.allergies]}>
+      {hasAllergy && <Icon name="caution" tone="red" />}
+      <Text
+        variant={hasAllergy ? 'strong' : 'body'}
+        tone={hasAllergy ? 'red' : 'softInk'}
+        numberOfLines={2}
+      >
+        {hasAllergy ? `Allergy: ${text}` : text}
+      </Text>
+    </View>
+  );
+}
+
+function SavedState(): ReactNode {
+  const saving = useChart((snapshot) => snapshot.saving);
+  const connection = connectionLook(useDeviceState());
+  return (
+    <View style={styles.state}>
+      {saving === 'failed' ? (
+        <Status words="Not saved" icon="error" tone="red" />
+      ) : saving === 'pending' ? (
+        <Status words="Saving" icon="pen" tone="softInk" />
+      ) : (
+        <Status words="Saved" icon="check" tone="green" />
+      )}
+      <Status {...connection} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { fontSize: 22, lineHeight: 28 },
+  beside: { flex: 1.4 },
+  strip: { minHeight: 54, paddingHorizontal: sizes.margin, paddingBottom: 6 },
+  allergies: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  state: { minWidth: 104 },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Key } from '../kit/Key';
+import { Status, type StatusLook } from '../kit/Status';
+import { showFailure } from '../kit/toast';
+import { useAction } from '../kit/use-action';
+import { useDeviceState } from '../shell/device-context';
+import { useChart, useEditor } from './editor-context';
+import { openReview } from './navigation';
+
+/** Says why a chart is read-only, or what the server made of it. A plain Draft needs no words. */
+export function ChartStanding(): ReactNode {
+  const { open } = useEditor();
+  const summary = useDeviceState().charts.find(({ id }) => id === open.id);
+  if (!summary) return null;
+  const looks: Record<typeof summary.status, StatusLook | false> = {
+    Draft: summary.hasEarlierVersionOnWeb && {
+      words: 'An earlier version is on the web',
+      icon: 'info',
+      tone: 'amber',
+    },
+    Complete: { words: 'Complete and waiting to upload', icon: 'clock', tone: 'cyan' },
+    Uploaded: { words: 'Uploaded and read-only', icon: 'uploaded', tone: 'green' },
+    Error: { words: summary.lastError ?? 'Error', icon: 'error', tone: 'red' },
+  };
+  const look = looks[summary.status];
+  return (
+    look && (
+      <View role="status" style={styles.standing}>
+        <Status {...look} />
+      </View>
+    )
+  );
+}
+
+/** The next step of the status flow. */
+export function StatusKey(): ReactNode {
+  const { open } = useEditor();
+  const status = useChart((snapshot) => snapshot.status);
+  const { run } = useAction(showFailure);
+  if (status === 'Uploaded') return null;
+  return status === 'Complete' ? (
+    <Key icon="pen" label="Reopen" onPress={() => run(() => open.reopen())} />
+  ) : (
+    <Key look="primary" label="Mark Complete" onPress={() => openReview(open.id)} />
+  );
+}
+
+const styles = StyleSheet.create({ standing: { flexGrow: 1, flexShrink: 1, flexBasis: 260 } });

@@ -1,0 +1,41 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ChartScreen } from '../editor/ChartScreen';
+import { useChart, useEditor } from '../editor/editor-context';
+import { returnToEditor } from '../editor/navigation';
+import { Key } from '../kit/Key';
+import { layout } from '../kit/layout';
+import { Text } from '../kit/Text';
+import type { Entry } from './use-entry';
+
+/** A form over the editor. Going back keeps what was entered as unfinished. */
+export function EntryScreen({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  const { open } = useEditor();
+  const isEditable = useChart((snapshot) => snapshot.isEditable);
+  if (!isEditable) return <Redirect href={`/chart/${open.id}`} />;
+  return (
+    <ChartScreen onBack={() => returnToEditor(open.id)} backName="Back to chart">
+      <View role="dialog" aria-label={title} style={layout.fill}>
+        {children}
+      </View>
+    </ChartScreen>
+  );
+}
+
+export function EntryHeading({ title, entry }: { title: string; entry: Entry }): ReactNode {
+  return (
+    <View style={layout.line}>
+      <Text variant="heading" style={layout.fill}>
+        {title}
+      </Text>
+      <Key icon="bin" label={entry.original ? 'Remove' : 'Discard'} onPress={entry.discard} />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { enteredValue } from '@ems/chart';
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import { Status } from '../kit/Status';
+import { TextBox } from '../kit/TextBox';
+import type { ControlProps } from './control-props';
+
+export function TextControl(props: ControlProps<'text'>): ReactNode {
+  const { field, answer, onChange, isInvalid, isSought } = props;
+  const text = String(enteredValue(answer) ?? '');
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (!isSought) return;
+    const frame = requestAnimationFrame(() => input.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [isSought]);
+  const height = field.maxLength > 2_000 ? 340 : 104;
+  const limit = field.maxLength.toLocaleString('en-US');
+  return (
+    <>
+      <TextBox
+        ref={input}
+        name={field.label}
+        value={text}
+        onChangeText={onChange}
+        error={isInvalid}
+        maxLength={field.maxLength}
+        multiline={field.multiline}
+        // Autocorrect turns names and drug names into other words.
+        autoCorrect={false}
+        contentStyle={field.multiline && { height }}
+      />
+      {text.length >= field.maxLength && (
+        <Status
+          words={`Full: text past ${limit} characters was not added`}
+          icon="caution"
+          tone="amber"
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Key, type KeyProps } from './Key';
+import { layout } from './layout';
+import { Text } from './Text';
+import { makeStyles, sizes, useScreenSize } from './theme';
+
+/** True under the lock screen. A modal is drawn above everything, so it has to hide itself. */
+export const CoveredContext = createContext(false);
+
+export const DOCK_WIDTH = 420;
+
+interface Props {
+  title: string;
+  /** `keypad` sits where the keypad always does; `list` takes the full height. */
+  shape?: 'prompt' | 'keypad' | 'list';
+  /** Runs for the close key, Escape and Android's back button, never for a tap outside. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Dialog({ title, shape = 'prompt', onClose, children }: Props): ReactNode {
+  const styles = useStyles();
+  const isCovered = useContext(CoveredContext);
+  const isPhone = useScreenSize() === 'phone';
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  const margin = shape === 'keypad' || (shape === 'list' && isPhone) ? 0 : sizes.margin;
+  return (
+    <Modal
+      transparent
+      visible={!isCovered}
+      aria-label={title}
+      onRequestClose={onClose}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[layout.fill, insets]}>
+          <View style={[shape === 'keypad' ? styles.docked : styles.centred, { margin }]}>
+            <View style={[styles.sheet, styles[shape], isPhone && styles.fullWidth]}>
+              <View style={layout.line}>
+                <Text variant="heading" style={layout.fill}>
+                  {title}
+                </Text>
+                {shape !== 'prompt' && <Key name="Close" icon="close" onPress={onClose} />}
+              </View>
+              {shape === 'list' ? (
+                children
+              ) : (
+                <ScrollView contentContainerStyle={layout.stack}>{children}</ScrollView>
+              )}
+            </View>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface PromptProps {
+  title: string;
+  message: string;
+  confirm: Pick<KeyProps, 'label' | 'look' | 'onPress'>;
+  cancelLabel: string;
+  onCancel: () => void;
+}
+
+/** Only for implausible values and for discarding a chart. Everything else has Undo. */
+export function Prompt({ title, message, confirm, cancelLabel, onCancel }: PromptProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Dialog title={title} onClose={onCancel}>
+      <Text>{message}</Text>
+      <View style={layout.wrap}>
+        <Key label={cancelLabel} onPress={onCancel} style={styles.answer} />
+        <Key {...confirm} style={styles.answer} />
+      </View>
+    </Dialog>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  centred: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  docked: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    maxHeight: '100%',
+    padding: sizes.gap,
+    gap: sizes.gap,
+    borderRadius: sizes.corner,
+    backgroundColor: palette.panel,
+  },
+  prompt: { maxWidth: 520, padding: 20 },
+  keypad: { maxWidth: DOCK_WIDTH },
+  list: { maxWidth: 680, flex: 1 },
+  fullWidth: { maxWidth: '100%' },
+  answer: { flexGrow: 1 },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useReveal } from './Pane';
+import { ErrorText } from './Status';
+import { Text } from './Text';
+import { makeStyles, sizes } from './theme';
+
+export interface LabelledProps {
+  label: string;
+  /** Required and not answered yet. That is not an error until the crew tries to finish. */
+  isWanted?: boolean;
+  error?: string;
+  /** Scrolls into sight and stands out, after a jump from Validation Review. */
+  isSought?: boolean;
+  children: ReactNode;
+}
+
+/** A control with its label above it and its error beside it. */
+export function Labelled(props: LabelledProps): ReactNode {
+  const { label, isWanted, error, isSought = false, children } = props;
+  const styles = useStyles();
+  const target = useReveal(isSought);
+  return (
+    <View
+      ref={target}
+      role="group"
+      aria-label={label}
+      style={[styles.frame, isSought && styles.sought]}
+    >
+      <View style={styles.heading}>
+        <Text variant="strong" tone="softInk">
+          {label}
+        </Text>
+        {isWanted && <Text tone="amber">required</Text>}
+      </View>
+      {children}
+      <ErrorText message={error} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  frame: { gap: 6, margin: -8, padding: 8, borderRadius: sizes.corner },
+  sought: { backgroundColor: palette.amberTint },
+  heading: { flexDirection: 'row', gap: sizes.gap },
+}));

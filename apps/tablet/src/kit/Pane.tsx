@@ -1,0 +1,69 @@
+import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
+import type { ReactNode, RefObject } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Alerts } from './Alerts';
+import { layout } from './layout';
+import { sizes } from './theme';
+
+const RevealContext = createContext<((target: View) => void) | undefined>(undefined);
+
+interface Props {
+  children: ReactNode;
+  /** Keeps lines short on a wide screen. */
+  maxWidth?: number;
+}
+
+/** The scrolling part of a screen. Messages float over its foot, so nothing moves under a finger. */
+export function Pane({ children, maxWidth = 960 }: Props): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+  const reveal = useCallback((target: View) => {
+    if (!content.current) return;
+    target.measureLayout(content.current, (_left, top, _width, height) => {
+      const shown = viewport.current;
+      if (top >= shown.top && top + height <= shown.top + shown.height) return;
+      scroller.current?.scrollTo({ y: Math.max(0, top - 40), animated: false });
+    });
+  }, []);
+  return (
+    <View style={layout.fill}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={50}
+        onScroll={(event) => (viewport.current.top = event.nativeEvent.contentOffset.y)}
+        onLayout={(event) => (viewport.current.height = event.nativeEvent.layout.height)}
+      >
+        <View ref={content} collapsable={false} style={[styles.content, { maxWidth }]}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </ScrollView>
+      <Alerts />
+    </View>
+  );
+}
+
+/** Scrolls the view that takes this ref into sight whenever `isWanted` turns true. */
+export function useReveal(isWanted: boolean): RefObject<View | null> {
+  const reveal = useContext(RevealContext);
+  const target = useRef<View>(null);
+  useEffect(() => {
+    if (!isWanted) return;
+    // A screen that has just been uncovered has no layout until the next frame.
+    const frame = requestAnimationFrame(() => target.current && reveal?.(target.current));
+    return () => cancelAnimationFrame(frame);
+  }, [isWanted, reveal]);
+  return target;
+}
+
+const styles = StyleSheet.create({
+  // The foot is deep enough to scroll the last control clear of a floating message.
+  content: {
+    width: '100%',
+    alignSelf: 'center',
+    padding: sizes.margin,
+    paddingBottom: 104,
+    gap: 20,
+  },
+});

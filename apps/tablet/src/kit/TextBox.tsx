@@ -1,0 +1,40 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, type TextInput as NativeInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useDevice } from '../shell/device-context';
+import { sizes, usePalette } from './theme';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'label' | 'ref' | 'onChangeText'> {
+  /** The accessible name. The visible label stands above the box, where it stays full size. */
+  name: string;
+  onChangeText: (text: string) => void;
+  ref?: Ref<NativeInput>;
+}
+
+export function TextBox({ name, onChangeText, style, ...rest }: TextBoxProps): ReactNode {
+  const { isNight } = usePalette();
+  const { session } = useDevice();
+  return (
+    <TextInput
+      mode="outlined"
+      aria-label={name}
+      // What is typed about one patient must not be offered for the next.
+      autoComplete="off"
+      keyboardAppearance={isNight ? 'dark' : 'light'}
+      outlineStyle={styles.outline}
+      style={[styles.box, rest.multiline && styles.multiline, style]}
+      onChangeText={(text) => {
+        // A soft keyboard's keys are not touches in the app, and must still hold off the idle lock.
+        session.noteActivity();
+        onChangeText(text);
+      }}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { fontSize: 20 },
+  multiline: { paddingVertical: sizes.gap },
+  outline: { borderWidth: sizes.edge },
+});

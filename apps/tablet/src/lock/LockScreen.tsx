@@ -1,0 +1,84 @@
+import type { Account } from '@ems/device';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeypadLayout } from '../keypad/KeypadLayout';
+import { Key } from '../kit/Key';
+import { layout } from '../kit/layout';
+import { Pane } from '../kit/Pane';
+import { Screen } from '../kit/Screen';
+import { Notice } from '../kit/Status';
+import { Text } from '../kit/Text';
+import { showFailure } from '../kit/toast';
+import { useAction } from '../kit/use-action';
+import { useDevice, useSession } from '../shell/device-context';
+import { FORM_WIDTH, SignIn } from '../sign-in/SignIn';
+import { SignInForm } from '../sign-in/SignInForm';
+import { EmergencyOffer } from './EmergencyOffer';
+import { MarkTime } from './MarkTime';
+import { PinPad } from './PinPad';
+
+const barredMessages = {
+  'not-set': 'No PIN is set yet. Sign in with your password.',
+  expired: 'It is over 72 hours since you were online. Your stored charts need your password.',
+  'too-many-tries': 'Too many wrong PINs. Sign in with your password.',
+  revoked: 'An administrator has ended this access.',
+} as const;
+
+interface Props {
+  account: Account;
+  /** Given when the account was picked from the list of users, rather than locked. */
+  onBack?: () => void;
+}
+
+/** Shows no patient data. */
+export function LockScreen({ account, onBack }: Props): ReactNode {
+  const { session } = useDevice();
+  const isLockedSession = useSession() !== undefined;
+  const unlocking = useAction();
+  const [wantsPassword, setWantsPassword] = useState(false);
+  if (wantsPassword) return <SignIn account={account} onBack={() => setWantsPassword(false)} />;
+
+  const { user, agency, pinBarred } = account;
+  const who = (
+    <View>
+      <Text variant="heading">{user.displayName}</Text>
+      <Text tone="softInk">{agency.name}</Text>
+    </View>
+  );
+  const switchUser = (
+    <Key
+      label="Switch user"
+      icon="person"
+      onPress={onBack ?? (() => void session.switchUser().catch(showFailure))}
+    />
+  );
+  const markTime = isLockedSession && pinBarred !== 'revoked' && <MarkTime />;
+  const unlock = (pin: string): void => unlocking.run(() => session.unlock(user.id, pin));
+  return (
+    <Screen title="Locked" onBack={onBack}>
+      {pinBarred ? (
+        <Pane maxWidth={FORM_WIDTH}>
+          {who}
+          <Notice tone="amber" message={barredMessages[pinBarred]} />
+          {pinBarred !== 'revoked' && <EmergencyOffer userId={user.id} />}
+          <SignInForm account={account} />
+          {markTime}
+          {switchUser}
+        </Pane>
+      ) : (
+        <KeypadLayout
+          dock={<PinPad problem={unlocking.problem} actionLabel="Unlock" onSubmit={unlock} />}
+        >
+          <Pane>
+            {who}
+            {markTime}
+            <View style={layout.wrap}>
+              {switchUser}
+              <Key label="Use password" onPress={() => setWantsPassword(true)} />
+            </View>
+          </Pane>
+        </KeypadLayout>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { DeviceState } from '@ems/device';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { CoveredContext } from '../kit/Dialog';
+import { layout } from '../kit/layout';
+import { dismissToast } from '../kit/toast';
+import { LockScreen } from '../lock/LockScreen';
+import { PinSetup } from '../lock/PinSetup';
+import { UserChoice } from '../lock/UserChoice';
+import { watchActivity } from '../platform';
+import { ShiftSetup } from '../shift/ShiftSetup';
+import { ServerAddress } from '../sign-in/ServerAddress';
+import { useDevice, useDeviceState } from './device-context';
+import { ScreenStack } from './ScreenStack';
+
+/** What stands between the person at the tablet and the charts, if anything. */
+function coverFor({ serverAddress, session }: DeviceState): ReactNode {
+  if (serverAddress === undefined) return <ServerAddress />;
+  if (!session) return <UserChoice />;
+  if (session.access === 'locked') return <LockScreen key={session.user.id} account={session} />;
+  if (session.access === 'open' && session.pinBarred === 'not-set') return <PinSetup />;
+  return session.needsShift ? <ShiftSetup /> : undefined;
+}
+
+/** Covers the screens without unmounting them, so that a half-entered vital set survives a lock. */
+export function AccessGate(): ReactNode {
+  const device = useDevice();
+  const state = useDeviceState();
+  const cover = coverFor(state);
+  const isCovered = cover !== undefined;
+
+  // Screens belong to one user with one kind of access, and are rebuilt when either changes.
+  const [owner, setOwner] = useState<string>();
+  const entering = state.session && `${state.session.user.id} ${state.session.access}`;
+  if ((!isCovered || !state.session) && owner !== entering) setOwner(entering);
+
+  useEffect(() => watchActivity(() => device.session.noteActivity()), [device]);
+  useEffect(() => {
+    if (!isCovered) return;
+    // A message can name a patient, and an open keyboard would go on typing into the chart.
+    dismissToast();
+    Keyboard.dismiss();
+  }, [isCovered]);
+
+  const noteTouch = (): boolean => {
+    device.session.noteActivity();
+    return false;
+  };
+  return (
+    <View style={layout.fill} onStartShouldSetResponderCapture={noteTouch}>
+      {owner !== undefined && (
+        <View key={owner} style={[layout.fill, isCovered && layout.hidden]}>
+          <CoveredContext value={isCovered}>
+            <ScreenStack />
+          </CoveredContext>
+        </View>
+      )}
+      {cover}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { formatClock, formatDateTime, localDate, toInstant, type Instant } from '@ems/chart';
+import type { Clock, DeviceState, SyncBadge } from '@ems/device';
+import type { StatusLook } from '../kit/Status';
+
+export const badgeLooks: Record<SyncBadge, StatusLook> = {
+  'on-tablet': { words: 'On tablet', icon: 'tablet', tone: 'softInk' },
+  queued: { words: 'Queued', icon: 'clock', tone: 'cyan' },
+  sending: { words: 'Sending', icon: 'sync', tone: 'cyan' },
+  retrying: { words: 'Retrying', icon: 'sync', tone: 'amber' },
+  paused: { words: 'Paused', icon: 'lock', tone: 'amber' },
+  uploaded: { words: 'Uploaded', icon: 'uploaded', tone: 'green' },
+  failed: { words: 'Error', icon: 'error', tone: 'red' },
+};
+
+export function connectionLook({ session, sync }: DeviceState): StatusLook {
+  if (session?.needsPassword) return { words: 'Password needed', icon: 'lock', tone: 'amber' };
+  if (sync.connectivity === 'offline') return { words: 'Offline', icon: 'offline', tone: 'amber' };
+  if (sync.isSyncing) return { words: 'Syncing', icon: 'sync', tone: 'cyan' };
+  return { words: 'Online', icon: 'uploaded', tone: 'green' };
+}
+
+/** The time alone when it is today's. */
+export function formatRecent(instant: Instant, clock: Clock): string {
+  const nowMs = clock.now();
+  const today = localDate(toInstant(nowMs, clock.offsetAt(nowMs)));
+  return localDate(instant) === today ? formatClock(instant) : formatDateTime(instant);
+}
+
+export function describeLastSync(lastSyncAt: Instant | undefined, clock: Clock): string {
+  return lastSyncAt ? `Last sync ${formatRecent(lastSyncAt, clock)}` : 'Not synced yet';
+}
