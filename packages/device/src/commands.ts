@@ -13,6 +13,11 @@ export interface OpenChartSnapshot {
   status: ChartStatus;
   /** True for Draft and Error. */
   isEditable: boolean;
+  /**
+   * The chart was deleted, or the session may no longer read it (another user, or emergency
+   * charting). `chart` is then blank, and the editor should leave.
+   */
+  isOutOfReach?: true;
   policy: Policy;
   issues: readonly Issue[];
   /** `failed` means that edits are held in memory while the write is tried again. */
@@ -66,7 +71,10 @@ export interface SessionCommands {
   signIn(credentials: Credentials): Promise<void>;
   setPin(pin: string): Promise<void>;
   unlock(userId: string, pin: string): Promise<void>;
-  /** For a user whose PIN is barred. Opens no stored chart. */
+  /**
+   * For a user whose PIN is barred, unless revoked. Opens no stored chart, but brings back the
+   * emergency charts still being written.
+   */
   beginEmergency(userId: string): Promise<void>;
   setShift(shift: Shift): Promise<void>;
   /** Call on every touch and key: it puts off the idle lock, or locks if that is overdue. */

@@ -7,6 +7,9 @@ export {
 } from '@ems/protocol';
 export type * from './commands';
 export type * from './platform';
+export { openDevice, type DeviceOptions } from './open-device';
 export { Refusal } from './refusal';
+export type { Reply } from './server/reply';
+export type { AuthService } from './session/auth-service';
 export { MIN_PIN_LENGTH } from './session/pin';
 export type * from './state';

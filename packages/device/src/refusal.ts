@@ -2,3 +2,7 @@
 export class Refusal extends Error {
   override name = 'Refusal';
 }
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -30,7 +30,10 @@ export interface Account {
 }
 
 export interface ActiveSession extends Account {
-  /** `emergency` reaches only the charts begun under it, until the next lock or sign-in. */
+  /**
+   * `emergency` reaches only the charts begun under it. A PIN entered after the 72 hours gives it
+   * too, along with the chart that was open.
+   */
   access: 'locked' | 'open' | 'emergency';
   /** The server refused this user's tokens. Charting goes on; uploads wait for the password. */
   needsPassword: boolean;

@@ -1,0 +1,112 @@
+import { DAY_MS } from '@ems/chart';
+import { MAX_RECEIPTS_PER_CHECK, receiptCheckReplySchema, type SentVersion } from '@ems/protocol';
+import { recordEvent } from '../audit/audit-log';
+import type { ChartKey } from '../charts/chart-key';
+import { deleteChart, readRecord } from '../charts/chart-records';
+import type { Parts } from '../parts';
+import type { Shortfall } from '../session/carriers';
+import type { Transaction } from '../store/store';
+import { noteFate } from './sent-versions';
+import { readOp, updateOp, type SyncOp } from './sync-ops';
+
+/** `due` removes uploaded charts older than the agency's period; `all` clears the cache. */
+export type Purge = 'due' | 'all';
+
+interface Asked extends SentVersion, Pick<SyncOp, 'doneAt' | 'heldSinceServerMs'> {
+  /** `unanswered` is a body that was sent, and then reopened or refused, with its fate unknown. */
+  kind: 'uploaded' | 'filed' | 'unanswered';
+}
+
+type Step = (transaction: Transaction, key: ChartKey, asked: Asked) => Promise<void>;
+
+const SELECT_ASKED = `
+  SELECT chartId, syncOps.rev, payloadHash AS hash, doneAt, heldSinceServerMs,
+    CASE status WHEN 'Uploaded' THEN 'uploaded' ELSE 'filed' END AS kind
+  FROM syncOps JOIN charts USING (agencyId, chartId) WHERE state = 'done' AND agencyId = ?
+  UNION ALL
+  SELECT chartId, sentVersions.rev, hash, NULL, NULL, 'unanswered'
+  FROM charts JOIN sentVersions USING (agencyId, chartId)
+  WHERE agencyId = ? AND status IN ('Draft', 'Error') AND fate = 'unknown'`;
+
+const nameOf = ({ chartId, rev, hash }: SentVersion): string => `${chartId}:${rev}:${hash}`;
+
+/** Asks which uploads the server still holds, queues again those it lost, and purges old ones. */
+export async function checkReceipts(
+  parts: Parts,
+  agencyId: string,
+  purge: Purge,
+): Promise<Shortfall | undefined> {
+  const all = await parts.store.read((sql) => sql.query<Asked>(SELECT_ASKED, [agencyId, agencyId]));
+  for (let from = 0; from < all.length; from += MAX_RECEIPTS_PER_CHECK) {
+    const batch = all.slice(from, from + MAX_RECEIPTS_PER_CHECK);
+    const versions = batch.map(({ chartId, rev, hash }) => ({ chartId, rev, hash }));
+    const body = JSON.stringify({ versions });
+    const call = { path: '/receipts/check', body, reply: receiptCheckReplySchema };
+    const reply = await parts.carriers.call(agencyId, call);
+    if (reply.kind !== 'ok') return reply;
+    const held = new Set(reply.value.held.map(nameOf));
+    const missing = new Set(reply.value.missing.map(nameOf));
+    const steps = batch.flatMap((asked) => {
+      const step = missing.has(nameOf(asked))
+        ? resend(parts)
+        : held.has(nameOf(asked)) && stepForHeld(parts, agencyId, asked, purge, reply.serverTimeMs);
+      return step ? [{ step, asked, key: { agencyId, chartId: asked.chartId } }] : [];
+    });
+    if (steps.length === 0) continue;
+    await parts.store.write(async (transaction) => {
+      for (const { step, asked, key } of steps) await step(transaction, key, asked);
+      await parts.chartList.follow(transaction, ...steps.map(({ key }) => key));
+    });
+  }
+  return undefined;
+}
+
+function stepForHeld(
+  parts: Parts,
+  agencyId: string,
+  { kind, doneAt, heldSinceServerMs }: Asked,
+  purge: Purge,
+  serverTimeMs: number | undefined,
+): Step | undefined {
+  if (kind === 'unanswered') return (sql, key, { hash }) => noteFate(sql, key, hash, 'held');
+  if (kind === 'filed') return undefined;
+  if (purge === 'all') return remove(parts, agencyId);
+  if (serverTimeMs === undefined || doneAt === null) return undefined;
+  if (heldSinceServerMs === null) {
+    return (sql, key) => updateOp(sql, key, { heldSinceServerMs: serverTimeMs });
+  }
+  // Both clocks must agree on the age, so that neither deletes a chart by jumping forward.
+  const ageMs = Math.min(parts.time.now() - doneAt, serverTimeMs - heldSinceServerMs);
+  const retentionDays = parts.accounts.inAgency(agencyId)[0]?.agency.retentionDays ?? Infinity;
+  return ageMs >= retentionDays * DAY_MS ? remove(parts, agencyId) : undefined;
+}
+
+/** The answer is about the upload that was asked about, not one queued since. */
+async function isStillDone(sql: Transaction, key: ChartKey, { hash }: Asked): Promise<boolean> {
+  const op = await readOp(sql, key);
+  return op?.state === 'done' && op.payloadHash === hash;
+}
+
+function resend({ time }: Parts): Step {
+  return async (transaction, key, asked) => {
+    await noteFate(transaction, key, asked.hash, 'absent');
+    if (!(await isStillDone(transaction, key, asked))) return;
+    await updateOp(transaction, key, {
+      state: 'queued',
+      failuresInARow: 0,
+      nextAttemptAt: time.now(),
+    });
+  };
+}
+
+function remove(parts: Parts, agencyId: string): Step {
+  return async (transaction, key, asked) => {
+    const record = await readRecord(transaction, key);
+    if (!record || parts.openCharts.find(key) || !(await isStillDone(transaction, key, asked)))
+      return;
+    await deleteChart(transaction, key);
+    const { session } = parts.gate;
+    const userId = session?.agencyId === agencyId ? session.userId : record.authorId;
+    await recordEvent(parts, transaction, { ...key, userId, action: 'purge' });
+  };
+}
