@@ -149,17 +149,18 @@ for (const [size, viewport] of Object.entries(sizes)) {
       await tablet.box('Notes').fill('18 ga left antecubital');
       await look('intervention-entry');
       await tablet.tap('Save');
-      await lookAt('interventions', /^IV access · Successful/);
+      await lookAt('interventions', 'Successful');
 
       await tablet.goTo('Medications Given');
       await tablet.tap('Add medication');
       await tablet.pick('Medication', 'Nitroglycerin');
-      await tablet.key('.4');
+      if (size === 'phone') await tablet.enter('Dose', '.4');
+      else await tablet.key('.4');
       await tablet.choose('Unit', 'mg');
       await tablet.choose('Route', 'SL');
       await look('medication-entry');
-      await tablet.key('', 'Save');
-      await lookAt('medications', 'Nitroglycerin · 0.4 mg SL');
+      await tablet.tap('Save');
+      await lookAt('medications', '0.4 mg SL');
 
       await tablet.goTo('Disposition');
       await tablet.choose('Disposition', 'Transported');

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Key } from '../kit/Key';
 import { layout } from '../kit/layout';
+import { useScreenSize } from '../kit/theme';
 import { Picker } from './Picker';
 import type { Pickable } from './search';
 
@@ -19,6 +20,8 @@ interface Props {
   mostUsed?: readonly string[];
   /** How many of the most used get a key of their own when the list is long. */
   shortcuts?: number;
+  /** Treats even a short list as long, when only the shortcuts are likely. */
+  prefersShortcuts?: boolean;
   many?: boolean;
   big?: boolean;
   /** Further keys on the same line, such as "Unknown". */
@@ -29,7 +32,8 @@ interface Props {
 export function Choose(props: Props): ReactNode {
   const { title, options, chosen, onChange, mostUsed = NONE, shortcuts = 0, many = false } = props;
   const [isPicking, setPicking] = useState(false);
-  const isLong = options.length > MOST_KEYS;
+  const isLong = options.length > MOST_KEYS || props.prefersShortcuts === true;
+  const isPhone = useScreenSize() === 'phone';
   const labels = new Map(options.map(({ code, label }) => [code, label]));
   const offered = isLong
     ? mostUsed.filter((code) => labels.has(code)).slice(0, shortcuts)
@@ -54,7 +58,7 @@ export function Choose(props: Props): ReactNode {
           label={(chosen.includes(code) && props.labelOf?.(code)) || labels.get(code) || code}
           isOn={chosen.includes(code)}
           onPress={() => toggle(code)}
-          style={styles.option}
+          style={isPhone ? styles.packed : styles.option}
         />
       ))}
       {isLong && (
@@ -64,7 +68,7 @@ export function Choose(props: Props): ReactNode {
           label={opener}
           name={`${opener}: ${title}`}
           onPress={() => setPicking(true)}
-          style={styles.opener}
+          style={isPhone ? styles.packed : styles.opener}
         />
       )}
       {props.children}
@@ -84,6 +88,7 @@ export function Choose(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  option: { minWidth: 96, paddingHorizontal: 14, paddingVertical: 4 },
+  option: { minWidth: 96, paddingHorizontal: 18, paddingVertical: 4 },
   opener: { minWidth: 120 },
+  packed: { flexGrow: 1, paddingHorizontal: 4, paddingVertical: 4 },
 });

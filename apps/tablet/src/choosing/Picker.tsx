@@ -50,6 +50,7 @@ export function Picker(props: Props): ReactNode {
           <Key
             once
             name={item.label}
+            icon={many ? (chosen.includes(item.code) ? 'done' : 'empty') : undefined}
             role={many ? 'checkbox' : 'radio'}
             isOn={chosen.includes(item.code)}
             onPress={() => onPick(item.code)}

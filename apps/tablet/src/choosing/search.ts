@@ -4,6 +4,8 @@ export type Pickable = Pick<Option, 'code' | 'label'> & Partial<Pick<Option, 'sy
 
 const wordsOf = (text: string): string[] => text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 
+const SYNONYM_HANDICAP = 0.5;
+
 /** Lower is better: the whole name, its beginning, then the beginnings of its words. */
 function rank(name: readonly string[], typed: readonly string[]): number {
   if (!typed.every((part) => name.some((word) => word.startsWith(part)))) return Infinity;
@@ -27,7 +29,11 @@ export function searcher(
     return ordered
       .map((option, position) => ({
         option,
-        best: Math.min(...(names[position] ?? []).map((name) => rank(name, typed))),
+        best: Math.min(
+          ...(names[position] ?? []).map(
+            (name, at) => rank(name, typed) + (at === 0 ? 0 : SYNONYM_HANDICAP),
+          ),
+        ),
       }))
       .filter(({ best }) => best < Infinity)
       .sort((a, b) => a.best - b.best)

@@ -13,7 +13,7 @@ import { makeStyles, useScreenSize } from '../kit/theme';
 import { goToChartList } from '../shell/ScreenStack';
 import { ChartScreen } from './ChartScreen';
 import { ChartStanding, StatusKey } from './ChartStanding';
-import { useEditor } from './editor-context';
+import { showSection, useEditor } from './editor-context';
 import { Rail } from './Rail';
 import { sections } from './sections';
 
@@ -25,28 +25,21 @@ export function ChartEditor(): ReactNode {
   const section = size === 'phone' ? picked : (picked ?? 'dispatch');
   const isListBehind = size === 'phone' && section !== undefined;
 
-  const show = useCallback(
-    (wanted: SectionId | undefined): void => {
-      place.section = wanted;
-      place.soughtPath = undefined;
-    },
-    [place],
-  );
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android' || !isListBehind) return;
       const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        show(undefined);
+        showSection(place);
         return true;
       });
       return () => listener.remove();
-    }, [isListBehind, show]),
+    }, [isListBehind, place]),
   );
 
   const next = section && sectionIds[sectionIds.indexOf(section) + 1];
   return (
     <ChartScreen
-      onBack={isListBehind ? () => show(undefined) : goToChartList}
+      onBack={isListBehind ? () => showSection(place) : goToChartList}
       backName={isListBehind ? 'Sections' : 'Charts'}
     >
       <View style={styles.split}>
@@ -67,7 +60,12 @@ export function ChartEditor(): ReactNode {
           <Footer>
             <ChartStanding />
             {next && (
-              <Key icon="next" label="Next" name="Next section" onPress={() => show(next)} />
+              <Key
+                icon="next"
+                label="Next"
+                name="Next section"
+                onPress={() => showSection(place, next)}
+              />
             )}
             <StatusKey />
           </Footer>

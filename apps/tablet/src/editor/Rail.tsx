@@ -8,7 +8,7 @@ import { layout } from '../kit/layout';
 import { tintOf } from '../kit/palette';
 import { Text } from '../kit/Text';
 import { sizes, usePalette } from '../kit/theme';
-import { useChart, useEditor } from './editor-context';
+import { showSection, useChart, useEditor } from './editor-context';
 
 /** The ten sections, each with its tick or its count of what still blocks completion. */
 export function Rail({ current }: { current?: SectionId }): ReactNode {
@@ -37,12 +37,13 @@ const RailKey = memo(function RailKey(props: RailKeyProps): ReactNode {
     missing > 0 && `${missing} missing`,
     invalid > 0 && `${invalid} to fix`,
   ];
-  const select = (): void => {
-    place.section = id;
-    place.soughtPath = undefined;
-  };
   return (
-    <Key role="tab" name={name.filter(Boolean).join(', ')} isOn={isCurrent} onPress={select}>
+    <Key
+      role="tab"
+      name={name.filter(Boolean).join(', ')}
+      isOn={isCurrent}
+      onPress={() => showSection(place, id)}
+    >
       <Text variant="strong" tone={isCurrent ? 'cyan' : 'ink'} style={layout.fill}>
         {sectionLabels[id]}
       </Text>

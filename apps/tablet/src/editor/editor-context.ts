@@ -1,7 +1,7 @@
 import type { Path, SectionId } from '@ems/chart';
 import type { OpenChart, OpenChartSnapshot } from '@ems/device';
 import { createContext, useContext, useSyncExternalStore } from 'react';
-import { showFailure } from '../kit/toast';
+import { dismissToast, showFailure } from '../kit/toast';
 
 /** Where the crew is in the chart. A valtio proxy. */
 export interface EditorPlace {
@@ -24,6 +24,13 @@ export function useEditor(): Editor {
   const editor = useContext(EditorContext);
   if (!editor) throw new Error('No chart is open');
   return editor;
+}
+
+export function showSection(place: EditorPlace, section?: SectionId, soughtPath?: Path): void {
+  // An Undo belongs with the field that it would change.
+  dismissToast();
+  place.section = section;
+  place.soughtPath = soughtPath;
 }
 
 /** Renders again only when the selected value changes, so a keystroke redraws one field. */

@@ -6,6 +6,7 @@ import { useChart, useEditor } from '../editor/editor-context';
 import { returnToEditor } from '../editor/navigation';
 import { Key } from '../kit/Key';
 import { layout } from '../kit/layout';
+import { Footer } from '../kit/Screen';
 import { Text } from '../kit/Text';
 import type { Entry } from './use-entry';
 
@@ -37,5 +38,19 @@ export function EntryHeading({ title, entry }: { title: string; entry: Entry }):
       </Text>
       <Key icon="bin" label={entry.original ? 'Remove' : 'Discard'} onPress={entry.discard} />
     </View>
+  );
+}
+
+export function SaveFooter({ entry }: { entry: Entry }): ReactNode {
+  return (
+    <Footer>
+      <Key
+        big
+        look="primary"
+        label="Save"
+        onPress={() => entry.check(entry.save)}
+        style={{ width: 190 }}
+      />
+    </Footer>
   );
 }

@@ -9,6 +9,7 @@ import { makeStyles, useScreenSize } from '../kit/theme';
 interface Props {
   field: Field<'number'>;
   label: string;
+  unit?: string;
   text: string;
   /** The keypad is writing here. */
   isActive: boolean;
@@ -16,12 +17,13 @@ interface Props {
   onPress: () => void;
 }
 
-export function NumberTile({ field, label, text, isActive, isInvalid, onPress }: Props): ReactNode {
+export function NumberTile(props: Props): ReactNode {
+  const { field, label, unit, text, isActive, isInvalid, onPress } = props;
   const styles = useStyles();
   const target = useReveal(isActive);
   const isPhone = useScreenSize() === 'phone';
   const isWord = /^[a-z]/i.test(text);
-  const hint = field.unit ?? (field.decimals ? '' : `${field.accepted.min}–${field.accepted.max}`);
+  const hint = unit ?? (field.decimals ? '' : `${field.accepted.min}–${field.accepted.max}`);
   return (
     <View ref={target} collapsable={false} style={styles.frame}>
       <Key

@@ -1,6 +1,7 @@
 import {
   absenceLabels,
   answerIn,
+  enteredValue,
   isAbsence,
   isFullyTyped,
   isImplausible,
@@ -23,8 +24,9 @@ interface Cursor {
 }
 
 interface NumberEntry {
-  tile: (field: NumberField, label?: string) => ReactNode;
+  tile: (field: NumberField, shown?: { label?: string; unit?: string }) => ReactNode;
   keypad: ReactNode;
+
   /** What is wrong with the numbers, each message once. */
   errors: string[];
 }
@@ -37,7 +39,7 @@ export function useNumberEntry(entry: Entry, order: readonly NumberField[]): Num
   const moveTo = (position: number): void => setCursor({ position, isFresh: true });
   const typedIn = ({ key }: NumberField): string => {
     const answer = entry.input[key];
-    return typeof answer === 'string' ? answer : '';
+    return String(enteredValue(answer) ?? '');
   };
   const write = (typed: string, moveOn: boolean): void => {
     entry.set(active.key, typed);
@@ -85,12 +87,13 @@ export function useNumberEntry(entry: Entry, order: readonly NumberField[]): Num
 
   return {
     errors: [...new Set(order.flatMap((field) => errorOf(field) ?? []))],
-    tile: (field, label = field.label) => {
+    tile: (field, { label = field.label, unit = field.unit } = {}) => {
       const answer = entry.input[field.key];
       return (
         <NumberTile
           field={field}
           label={label}
+          unit={unit}
           text={isAbsence(answer) ? absenceLabels[answer.absent] : typedIn(field)}
           isActive={field === active}
           isInvalid={errorOf(field) !== undefined}

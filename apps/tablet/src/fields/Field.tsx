@@ -20,7 +20,7 @@ export function Field({ of: field, children }: { of: Declared; children?: ReactN
   if (!isEditable) return <ReadOnlyField field={field} />;
 
   const error = isMissing && !hasReviewed ? undefined : message;
-  const isSought = soughtPath === field.name;
+  const isSought = soughtPath === field.name && error !== undefined;
   return (
     <Labelled label={field.label} isWanted={isMissing} error={error} isSought={isSought}>
       <Control

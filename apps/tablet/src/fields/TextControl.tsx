@@ -14,7 +14,7 @@ export function TextControl(props: ControlProps<'text'>): ReactNode {
     const frame = requestAnimationFrame(() => input.current?.focus());
     return () => cancelAnimationFrame(frame);
   }, [isSought]);
-  const height = field.maxLength > 2_000 ? 340 : 104;
+  const height = field.maxLength > 2_000 ? 340 : 72;
   const limit = field.maxLength.toLocaleString('en-US');
   return (
     <>

@@ -1,4 +1,5 @@
 import { absenceLabels, enteredValue, isAbsence, termOf, type Answer } from '@ems/chart';
+import type { Option } from '@ems/device';
 import { useMemo, type ReactNode } from 'react';
 import { Choose } from '../choosing/Choose';
 import { useChart } from '../editor/editor-context';
@@ -12,6 +13,13 @@ const SHORTCUTS = 5;
 
 function codesOf(answer: Answer | undefined): string[] {
   return [enteredValue(answer) ?? []].flat().map(String);
+}
+
+/** Puts "Transported" first and "No patient contact" last. Other lists keep their order. */
+function commonestOutcomeFirst(options: readonly Option[]): Option[] {
+  const extent = ({ meaning }: Option): number =>
+    Object.values(meaning ?? {}).filter(Boolean).length;
+  return [...options].sort((a, b) => extent(b) - extent(a));
 }
 
 const yesOrNo = [
@@ -59,6 +67,10 @@ export function PickControl(props: ControlProps<'pick' | 'picks'>): ReactNode {
   const terms = useChart(({ chart }) => chart.terms);
   const crewIds = useChart(({ chart }) => chart.crewIds);
   const { source, use } = field;
+  const options = useMemo(
+    () => commonestOutcomeFirst(catalog.options(source, use)),
+    [catalog, source, use],
+  );
   const many = field.kind === 'picks';
   const chosen = codesOf(answer);
   const labelOf = (code: string): string | undefined =>
@@ -86,7 +98,8 @@ export function PickControl(props: ControlProps<'pick' | 'picks'>): ReactNode {
   return (
     <Choose
       title={field.label}
-      options={catalog.options(source, use)}
+      options={options}
+      prefersShortcuts={source === 'crew' && !many}
       mostUsed={source === 'crew' ? crewIds : charts.mostUsed(source)}
       // An allergy shown as a key that is merely not pressed could be misread as the patient's.
       shortcuts={many ? 0 : SHORTCUTS}

@@ -39,6 +39,7 @@ export function Keypad(props: Props): ReactNode {
       <Key
         key={digit}
         big
+        isDigit
         label={digit}
         variant="reading"
         style={styles.key}

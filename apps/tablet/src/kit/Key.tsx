@@ -1,11 +1,12 @@
 import { useRef, type ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, View } from 'react-native';
+import type { GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
+import { fellThrough, isRepeat, type Tap } from './double-tap';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextVariant } from './Text';
 import { makeStyles, sizes } from './theme';
 
-/** A gloved finger in a moving vehicle often lands twice. */
-const DOUBLE_TAP_MS = 400;
+let lastTap: Tap | undefined;
 
 export interface KeyProps {
   /** The visible words, and the accessible name unless `name` is given. */
@@ -19,6 +20,8 @@ export interface KeyProps {
   disabled?: boolean;
   /** Ignores the second half of a double tap, for keys that toggle or that make an entry. */
   once?: boolean;
+  /** Never ignored, however fast the typing. */
+  isDigit?: boolean;
   big?: boolean;
   variant?: TextVariant;
   style?: StyleProp<ViewStyle>;
@@ -29,17 +32,18 @@ export interface KeyProps {
 export function Key(props: KeyProps): ReactNode {
   const { label, icon, look = 'plain', role = 'button', isOn = false, disabled = false } = props;
   const styles = useStyles();
-  const lastPressMs = useRef(-Infinity);
-  const press = (): void => {
-    const nowMs = performance.now();
-    if (props.once && nowMs - lastPressMs.current < DOUBLE_TAP_MS) return;
-    lastPressMs.current = nowMs;
+  const self = useRef(null);
+  const press = (event?: GestureResponderEvent): void => {
+    const tap = { key: self, atMs: performance.now(), touch: touchOf(event) };
+    if (props.once && isRepeat(tap, lastTap)) return;
+    if (!props.isDigit && fellThrough(tap, lastTap)) return;
+    lastTap = tap;
     props.onPress();
   };
   const isChecked = role === 'radio' || role === 'checkbox' ? isOn : undefined;
   const lookTone = look === 'primary' ? 'onCyan' : look === 'danger' ? 'red' : 'ink';
   const tone = disabled ? 'softInk' : isOn ? 'cyan' : lookTone;
-  const shownIcon = icon ?? (isChecked ? 'check' : undefined);
+
   return (
     <Pressable
       role={role}
@@ -58,15 +62,27 @@ export function Key(props: KeyProps): ReactNode {
         props.style,
       ]}
     >
-      {shownIcon && <Icon name={shownIcon} tone={tone} />}
+      {icon && <Icon name={icon} tone={tone} />}
       {label !== undefined && (
         <Text variant={props.variant ?? 'strong'} tone={tone} selectable={false}>
           {label}
         </Text>
       )}
       {props.children}
+      {isChecked && (
+        <View style={styles.tick}>
+          <Icon name="check" tone="onCyan" size={14} />
+        </View>
+      )}
     </Pressable>
   );
+}
+
+function touchOf(event: GestureResponderEvent | undefined): Tap['touch'] {
+  // Only a browser names the pointer. On a device, a press with a position is a touch.
+  const press: { pageX?: number; pageY?: number; pointerType?: string } = event?.nativeEvent ?? {};
+  const { pageX: x, pageY: y, pointerType = 'touch' } = press;
+  return pointerType === 'touch' && x !== undefined && y !== undefined ? { x, y } : undefined;
 }
 
 const useStyles = makeStyles((palette) => ({
@@ -92,6 +108,15 @@ const useStyles = makeStyles((palette) => ({
   invalid: { borderColor: palette.red, backgroundColor: palette.redTint },
   flat: { borderColor: 'transparent', backgroundColor: 'transparent' },
   on: { backgroundColor: palette.cyanTint, borderColor: palette.cyan },
+  // In the corner, so that choosing a key neither widens it nor moves its neighbours.
+  tick: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    padding: 1,
+    borderBottomLeftRadius: sizes.corner,
+    backgroundColor: palette.cyan,
+  },
   pressedPrimary: { opacity: 0.75 },
   disabled: { backgroundColor: palette.ground, borderColor: palette.rule },
 }));

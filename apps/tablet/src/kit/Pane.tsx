@@ -5,16 +5,19 @@ import { Alerts } from './Alerts';
 import { layout } from './layout';
 import { sizes } from './theme';
 
+export const FORM_WIDTH = 520;
+
 const RevealContext = createContext<((target: View) => void) | undefined>(undefined);
 
 interface Props {
   children: ReactNode;
   /** Keeps lines short on a wide screen. */
   maxWidth?: number;
+  isCentred?: boolean;
 }
 
 /** The scrolling part of a screen. Messages float over its foot, so nothing moves under a finger. */
-export function Pane({ children, maxWidth = 960 }: Props): ReactNode {
+export function Pane({ children, maxWidth = 960, isCentred }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -33,7 +36,11 @@ export function Pane({ children, maxWidth = 960 }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={50}
         onScroll={(event) => (viewport.current.top = event.nativeEvent.contentOffset.y)}
-        onLayout={(event) => (viewport.current.height = event.nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => {
+          // A screen under another reports no height, and will have its old one back.
+          viewport.current.height = nativeEvent.layout.height || viewport.current.height;
+        }}
+        contentContainerStyle={isCentred && styles.centred}
       >
         <View ref={content} collapsable={false} style={[styles.content, { maxWidth }]}>
           <RevealContext value={reveal}>{children}</RevealContext>
@@ -58,6 +65,7 @@ export function useReveal(isWanted: boolean): RefObject<View | null> {
 }
 
 const styles = StyleSheet.create({
+  centred: { flexGrow: 1, justifyContent: 'center' },
   // The foot is deep enough to scroll the last control clear of a floating message.
   content: {
     width: '100%',

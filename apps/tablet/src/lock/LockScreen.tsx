@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { KeypadLayout } from '../keypad/KeypadLayout';
 import { Key } from '../kit/Key';
 import { layout } from '../kit/layout';
-import { Pane } from '../kit/Pane';
+import { FORM_WIDTH, Pane } from '../kit/Pane';
 import { Screen } from '../kit/Screen';
 import { Notice } from '../kit/Status';
 import { Text } from '../kit/Text';
 import { showFailure } from '../kit/toast';
 import { useAction } from '../kit/use-action';
 import { useDevice, useSession } from '../shell/device-context';
-import { FORM_WIDTH, SignIn } from '../sign-in/SignIn';
+import { SignIn } from '../sign-in/SignIn';
 import { SignInForm } from '../sign-in/SignInForm';
 import { EmergencyOffer } from './EmergencyOffer';
 import { MarkTime } from './MarkTime';
@@ -69,7 +69,7 @@ export function LockScreen({ account, onBack }: Props): ReactNode {
         <KeypadLayout
           dock={<PinPad problem={unlocking.problem} actionLabel="Unlock" onSubmit={unlock} />}
         >
-          <Pane>
+          <Pane isCentred maxWidth={FORM_WIDTH}>
             {who}
             {markTime}
             <View style={layout.wrap}>

@@ -1,7 +1,8 @@
 import { MIN_PIN_LENGTH } from '@ems/device';
 import { useState, type ReactNode } from 'react';
 import { KeypadLayout } from '../keypad/KeypadLayout';
-import { Pane } from '../kit/Pane';
+import { Icon } from '../kit/Icon';
+import { FORM_WIDTH, Pane } from '../kit/Pane';
 import { Screen } from '../kit/Screen';
 import { Text } from '../kit/Text';
 import { messageOf } from '../kit/toast';
@@ -29,7 +30,8 @@ export function PinSetup({ onLeave }: { onLeave?: () => void }): ReactNode {
   return (
     <Screen title="PIN set-up" onBack={onLeave}>
       <KeypadLayout dock={<PinPad problem={problem} actionLabel={actionLabel} onSubmit={submit} />}>
-        <Pane>
+        <Pane isCentred maxWidth={FORM_WIDTH}>
+          <Icon name="lock" tone="cyan" size={56} />
           <Text variant="heading">
             {first === undefined ? 'Choose a PIN' : 'Enter the same PIN again'}
           </Text>

@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Key } from '../kit/Key';
 import { layout } from '../kit/layout';
-import { Pane } from '../kit/Pane';
+import { FORM_WIDTH, Pane } from '../kit/Pane';
 import { Screen } from '../kit/Screen';
 import { Text } from '../kit/Text';
 import { useDeviceState } from '../shell/device-context';
-import { FORM_WIDTH, SignIn } from '../sign-in/SignIn';
+import { SignIn } from '../sign-in/SignIn';
 import { LockScreen } from './LockScreen';
 
 const SOMEONE_NEW = 'someone-new';

@@ -3,7 +3,7 @@ import type { Chart, Issue, Row } from '@ems/chart';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChartScreen } from '../editor/ChartScreen';
-import { useChart, useEditor } from '../editor/editor-context';
+import { showSection, useChart, useEditor } from '../editor/editor-context';
 import { openEntry, returnToEditor } from '../editor/navigation';
 import { readFormKey } from '../entries/entry-input';
 import { describeUnfinished } from '../entries/EntryStarter';
@@ -40,8 +40,7 @@ export function ValidationReview(): ReactNode {
   const errorCount = issues.filter(isError).length;
   const findings = [...issues, ...Object.keys(unfinishedForms).map(unfinishedAdvice)];
   const jumpTo = ({ section, paths: [path] }: Finding): void => {
-    place.section = section;
-    place.soughtPath = path;
+    showSection(place, section, path);
     returnToEditor(open.id);
     const found = rowAt(chart, path);
     if (found && found.group !== 'marks' && found.group !== 'signatures') {

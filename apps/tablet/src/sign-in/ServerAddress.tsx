@@ -1,13 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Key } from '../kit/Key';
 import { Labelled } from '../kit/Labelled';
-import { Pane } from '../kit/Pane';
+import { FORM_WIDTH, Pane } from '../kit/Pane';
 import { Screen } from '../kit/Screen';
 import { Text } from '../kit/Text';
 import { TextBox } from '../kit/TextBox';
 import { useAction } from '../kit/use-action';
 import { useDevice } from '../shell/device-context';
-import { FORM_WIDTH } from './SignIn';
 
 /** Asked once, by a native build that has no address built in. */
 export function ServerAddress(): ReactNode {

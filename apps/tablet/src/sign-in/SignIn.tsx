@@ -1,14 +1,12 @@
 import type { Account } from '@ems/device';
 import type { ReactNode } from 'react';
-import { Pane } from '../kit/Pane';
+import { FORM_WIDTH, Pane } from '../kit/Pane';
 import { Screen } from '../kit/Screen';
 import { Notice } from '../kit/Status';
 import { Text } from '../kit/Text';
 import { useDeviceState, useSession } from '../shell/device-context';
 import { goToChartList } from '../shell/ScreenStack';
 import { SignInForm } from './SignInForm';
-
-export const FORM_WIDTH = 520;
 
 export function SignIn({ account, onBack }: { account?: Account; onBack?: () => void }): ReactNode {
   const { wasDatabaseSetAside } = useDeviceState();

@@ -2,12 +2,10 @@ import { fields } from '@ems/chart';
 import type { ReactNode } from 'react';
 import { useChart } from '../editor/editor-context';
 import { EntryField } from '../entries/EntryField';
-import { EntryHeading, EntryScreen } from '../entries/EntryScreen';
+import { EntryHeading, EntryScreen, SaveFooter } from '../entries/EntryScreen';
 import { useEntry } from '../entries/use-entry';
-import { Key } from '../kit/Key';
 import { Row } from '../kit/layout';
 import { Pane } from '../kit/Pane';
-import { Footer } from '../kit/Screen';
 
 const TITLE = 'Intervention done';
 const { code, success, performedAt, performerId, notes } = fields.interventions;
@@ -26,9 +24,7 @@ export function InterventionEntry(): ReactNode {
         <EntryField entry={entry} of={performerId} />
         <EntryField entry={entry} of={notes} />
       </Pane>
-      <Footer>
-        <Key big look="primary" label="Save" onPress={() => entry.check(entry.save)} />
-      </Footer>
+      <SaveFooter entry={entry} />
     </EntryScreen>
   );
 }

@@ -57,9 +57,12 @@ function Treatments<G extends 'interventions' | 'medications'>({
                 {formatClock(timeOfRow(group, row) ?? '')}
               </Text>
               <View style={layout.fill}>
-                <Text variant="strong" style={styles.what}>
-                  {formatAnswer(code, row.code, chart.terms)} · {outcome(row)}
-                </Text>
+                <View style={styles.summary}>
+                  <Text variant="strong" style={styles.what}>
+                    {formatAnswer(code, row.code, chart.terms)}
+                  </Text>
+                  <Text style={styles.what}>{outcome(row)}</Text>
+                </View>
                 <Text tone="softInk">
                   {[
                     formatAnswer(performerId, row.performerId, chart.terms),
@@ -80,5 +83,7 @@ function Treatments<G extends 'interventions' | 'medications'>({
 const styles = StyleSheet.create({
   row: { paddingVertical: 10, gap: 16 },
   time: { flexShrink: 0 },
+  // The dose wraps as a whole, never between its amount and its unit.
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
   what: { fontSize: 20, lineHeight: 26 },
 });

@@ -38,15 +38,23 @@ function coma(set: VitalSet): string {
   return String(gcsTotal(set) ?? parts.map((part) => (/\d/.test(part) ? part : '–')).join('/'));
 }
 
-const columns: readonly { title: string; width: number; read: (set: VitalSet) => string }[] = [
-  { title: 'Time', width: 1.2, read: (set) => formatClock(set.takenAt ?? '') },
-  { title: 'BP', width: 1.7, read: pressure },
-  { title: 'HR', width: 1, read: (set) => cell(set.hr) },
-  { title: 'RR', width: 1, read: (set) => cell(set.rr) },
-  { title: 'SpO2', width: 1, read: (set) => cell(set.spo2) },
-  { title: 'Glucose', width: 1.1, read: (set) => cell(set.glucoseMgDl) },
-  { title: 'GCS', width: 1, read: coma },
-  { title: 'Pain', width: 1, read: (set) => cell(set.pain) },
+interface Column {
+  title: string;
+  /** Its share of the table, and of a line when the row is folded. */
+  width: number;
+  foldedWidth: `${number}%`;
+  read: (set: VitalSet) => string;
+}
+
+const columns: readonly Column[] = [
+  { title: 'Time', width: 1.2, foldedWidth: '35%', read: (set) => formatClock(set.takenAt ?? '') },
+  { title: 'BP', width: 1.7, foldedWidth: '46%', read: pressure },
+  { title: 'HR', width: 1, foldedWidth: '18%', read: (set) => cell(set.hr) },
+  { title: 'RR', width: 1, foldedWidth: '15%', read: (set) => cell(set.rr) },
+  { title: 'SpO2', width: 1, foldedWidth: '20%', read: (set) => cell(set.spo2) },
+  { title: 'Glucose', width: 1.1, foldedWidth: '27%', read: (set) => cell(set.glucoseMgDl) },
+  { title: 'GCS', width: 1, foldedWidth: '19%', read: coma },
+  { title: 'Pain', width: 1, foldedWidth: '18%', read: (set) => cell(set.pain) },
 ];
 
 export function Vitals(): ReactNode {
@@ -96,15 +104,14 @@ const VitalsRow = memo(function VitalsRow(props: { set: VitalSet; isTable: boole
       style={styles.row}
     >
       <View style={styles.line}>
-        {columns.map(({ title, width, read }) => {
+        {columns.map(({ title, width, foldedWidth, read }) => {
           const text = read(set);
           return (
-            <View
-              key={title}
-              style={isTable ? { flex: width } : { flexGrow: 1, minWidth: 74 * width }}
-            >
+            <View key={title} style={isTable ? { flex: width } : { minWidth: foldedWidth }}>
               {!isTable && <Text tone="softInk">{title}</Text>}
-              <Text variant={/[a-z]/.test(text) ? 'strong' : 'reading'}>{text}</Text>
+              <Text variant={/[a-z]/.test(text) ? 'strong' : 'reading'} style={styles.value}>
+                {text}
+              </Text>
             </View>
           );
         })}
@@ -115,6 +122,7 @@ const VitalsRow = memo(function VitalsRow(props: { set: VitalSet; isTable: boole
 });
 
 const styles = StyleSheet.create({
+  value: { lineHeight: 34, paddingRight: 6 },
   header: { paddingHorizontal: sizes.gap + sizes.edge, borderBottomWidth: 0 },
   row: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: 8 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 4 },

@@ -39,17 +39,17 @@ export function VitalsEntry(): ReactNode {
             <View style={layout.line}>
               {tile(sbp)}
               {tile(dbp)}
-              {tile(hr, 'Heart rate')}
+              {tile(hr)}
             </View>
             <View style={layout.line}>
-              {tile(rr, 'Resp. rate')}
+              {tile(rr, { label: 'Resp. rate' })}
               {tile(spo2)}
               {tile(glucoseMgDl)}
             </View>
             <View style={layout.line}>
-              {tile(gcsE, 'Eye')}
-              {tile(gcsV, 'Verbal')}
-              {tile(gcsM, 'Motor')}
+              {tile(gcsE, { label: 'Eye' })}
+              {tile(gcsV, { label: 'Verbal' })}
+              {tile(gcsM, { label: 'Motor' })}
             </View>
             <View style={layout.line}>
               {tile(pain)}

@@ -11,8 +11,6 @@ export function History(): ReactNode {
   const isEditable = useChart((snapshot) => snapshot.isEditable);
   return (
     <>
-      <Field of={history.conditions} />
-      <Field of={history.otherHistory} />
       <Field of={history.allergies}>
         <Nkda />
       </Field>
@@ -21,8 +19,14 @@ export function History(): ReactNode {
         <Field of={history.otherAllergies} />
         <Field of={history.unlistedAllergies} />
       </Row>
-      <Field of={history.homeMeds} />
-      <Field of={history.otherHomeMeds} />
+      <Row least={340}>
+        <Field of={history.conditions} />
+        <Field of={history.otherHistory} />
+      </Row>
+      <Row least={340}>
+        <Field of={history.homeMeds} />
+        <Field of={history.otherHomeMeds} />
+      </Row>
     </>
   );
 }
