@@ -6,7 +6,7 @@ import {
   type Chart,
   type Row as ChartRow,
 } from '@ems/chart';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useChart } from '../editor/editor-context';
 import type { EntryInput } from '../entries/entry-input';
@@ -17,7 +17,7 @@ import { Alerts } from '../kit/Alerts';
 import { Key } from '../kit/Key';
 import { Row } from '../kit/layout';
 import { Footer } from '../kit/Screen';
-import { sizes } from '../kit/theme';
+import { sizes, useScreenSize } from '../kit/theme';
 import { useDevice, useDeviceState } from '../shell/device-context';
 import { signaturePng } from './signature-png';
 import { SignaturePad } from './SignaturePad';
@@ -53,6 +53,10 @@ export function SignatureCapture(): ReactNode {
       for (const change of Object.entries({ [key]: answer, ...follows })) form.set(...change);
     },
   };
+  // A phone has room for the pad or for the questions, and the usual signer needs none of them.
+  const [isUnfolded, setUnfolded] = useState(entry.input.role !== 'provider');
+  const isFolded =
+    useScreenSize() === 'phone' && !isUnfolded && entry.input.role === 'provider' && !entry.refusal;
   // The strokes ride in the unfinished form, as text, so that they too survive a crash.
   const strokes = JSON.parse(String(entry.input.strokes ?? '[]')) as Stroke[];
   const save = (checked: ChartRow): void => {
@@ -68,11 +72,21 @@ export function SignatureCapture(): ReactNode {
         keyboardShouldPersistTaps="handled"
         bounces={false}
       >
-        <Row least={340}>
-          <EntryField entry={entry} of={role} />
-          <EntryField entry={entry} of={printedName} />
-        </Row>
-        {entry.input.role === 'provider' && <EntryField entry={entry} of={signerId} />}
+        {isFolded ? (
+          <Key
+            icon="pen"
+            label={`Provider: ${String(entry.input.printedName)}`}
+            onPress={() => setUnfolded(true)}
+          />
+        ) : (
+          <>
+            <Row least={400}>
+              <EntryField entry={entry} of={role} />
+              <EntryField entry={entry} of={printedName} />
+            </Row>
+            {entry.input.role === 'provider' && <EntryField entry={entry} of={signerId} />}
+          </>
+        )}
         <SignaturePad
           strokes={strokes}
           onStroke={(stroke) => entry.set('strokes', JSON.stringify([...strokes, stroke]))}

@@ -77,16 +77,18 @@ function QueuedUpload({ entry }: { entry: QueueEntry }): ReactNode {
         </Text>
         {badge && <Status {...badgeLooks[badge]} />}
       </View>
-      {attempts.map(({ at, error }, position) => (
-        <View key={position} style={[layout.line, { alignItems: 'flex-start' }]}>
-          <Text tone="softInk" style={{ flexShrink: 0 }}>
-            {formatRecent(at, clock)}
-          </Text>
-          <Text tone={error === undefined ? 'green' : 'ink'}>
-            {error ?? 'Stored on the server'}
-          </Text>
-        </View>
-      ))}
+      <View role="list" aria-label="Attempts">
+        {attempts.map(({ at, error }, position) => (
+          <View key={position} role="listitem" style={[layout.line, { alignItems: 'flex-start' }]}>
+            <Text tone="softInk" style={{ flexShrink: 0 }}>
+              {formatRecent(at, clock)}
+            </Text>
+            <Text tone={error === undefined ? 'green' : 'ink'}>
+              {error ?? 'Stored on the server'}
+            </Text>
+          </View>
+        ))}
+      </View>{' '}
       {state === 'queued' && nextAttemptAt !== undefined && (
         <Text tone="softInk">
           Next try at {formatRecent(nextAttemptAt, clock)}, or as soon as the network returns
