@@ -12,7 +12,8 @@ import { showSection, useChart, useEditor } from './editor-context';
 
 /** The ten sections, each with its tick or its count of what still blocks completion. */
 export function Rail({ current }: { current?: SectionId }): ReactNode {
-  const { chart, issues } = useChart((snapshot) => snapshot);
+  const chart = useChart((snapshot) => snapshot.chart);
+  const issues = useChart((snapshot) => snapshot.issues);
   const progress = sectionProgress(chart, issues);
   return (
     <ScrollView role="tablist" aria-label="Sections" contentContainerStyle={styles.rail}>

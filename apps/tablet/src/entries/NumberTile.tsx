@@ -1,10 +1,11 @@
 import type { Field } from '@ems/chart';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Key } from '../kit/Key';
 import { useReveal } from '../kit/Pane';
 import { Text } from '../kit/Text';
 import { makeStyles, useScreenSize } from '../kit/theme';
+import { useSteadyCallback } from '../kit/use-steady-callback';
 
 interface Props {
   field: Field<'number'>;
@@ -18,6 +19,10 @@ interface Props {
 }
 
 export function NumberTile(props: Props): ReactNode {
+  return <SteadyTile {...props} onPress={useSteadyCallback(props.onPress)} />;
+}
+
+const SteadyTile = memo(function SteadyTile(props: Props): ReactNode {
   const { field, label, unit, text, isActive, isInvalid, onPress } = props;
   const styles = useStyles();
   const target = useReveal(isActive);
@@ -51,7 +56,7 @@ export function NumberTile(props: Props): ReactNode {
       </Key>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((palette) => ({
   frame: { flex: 1, minWidth: 0 },

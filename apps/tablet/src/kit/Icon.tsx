@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Tone } from './palette';
@@ -45,7 +45,7 @@ interface Props {
 }
 
 /** Decoration only: the control or the words beside it carry the meaning. */
-export function Icon({ name, tone = 'ink', size = 26 }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, tone = 'ink', size = 26 }: Props): ReactNode {
   const color = usePalette()[tone];
   return (
     <View aria-hidden>
@@ -61,4 +61,4 @@ export function Icon({ name, tone = 'ink', size = 26 }: Props): ReactNode {
       </Svg>
     </View>
   );
-}
+});

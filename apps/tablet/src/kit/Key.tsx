@@ -1,10 +1,11 @@
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
 import { fellThrough, isRepeat, type Tap } from './double-tap';
 import { Icon, type IconName } from './Icon';
 import { Text, type TextVariant } from './Text';
 import { makeStyles, sizes } from './theme';
+import { useSteadyCallback } from './use-steady-callback';
 
 let lastTap: Tap | undefined;
 
@@ -28,8 +29,12 @@ export interface KeyProps {
   children?: ReactNode;
 }
 
-/** Everything that can be tapped. */
+/** Everything that can be tapped. A screenful of them is not redrawn when only one has changed. */
 export function Key(props: KeyProps): ReactNode {
+  return <SteadyKey {...props} onPress={useSteadyCallback(props.onPress)} />;
+}
+
+const SteadyKey = memo(function SteadyKey(props: KeyProps): ReactNode {
   const { label, icon, look = 'plain', role = 'button', isOn = false, disabled = false } = props;
   const styles = useStyles();
   const self = useRef(null);
@@ -76,7 +81,7 @@ export function Key(props: KeyProps): ReactNode {
       )}
     </Pressable>
   );
-}
+});
 
 function touchOf(event: GestureResponderEvent | undefined): Tap['touch'] {
   // Only a browser names the pointer. On a device, a press with a position is a touch.
