@@ -31,10 +31,19 @@ export class GroupCommit<T> {
   private async drain(): Promise<void> {
     this.isDraining = true;
     while (this.waiting.length > 0) {
-      await nextTurn();
+      await this.gather();
       await this.commit(this.waiting.splice(0, MAX_WRITES_PER_COMMIT));
     }
     this.isDraining = false;
+  }
+
+  /** Waits for as long as each turn of the event loop brings more, which is never long when quiet. */
+  private async gather(): Promise<void> {
+    let gathered;
+    do {
+      gathered = this.waiting.length;
+      await nextTurn();
+    } while (this.waiting.length > gathered && this.waiting.length < MAX_WRITES_PER_COMMIT);
   }
 
   private async commit(group: Waiting<T>[]): Promise<void> {

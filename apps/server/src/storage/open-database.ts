@@ -48,6 +48,8 @@ function configure(sqlite: Sqlite.Database, key: string): void {
   sqlite.pragma('journal_mode = WAL');
   // The driver's default for WAL can lose acknowledged commits in a power cut.
   sqlite.pragma('synchronous = FULL');
+  // Uploads touch the same index pages again and again, so rarer checkpoints copy far fewer.
+  sqlite.pragma('wal_autocheckpoint = 4000');
   // Temporary files are not encrypted.
   sqlite.pragma('temp_store = MEMORY');
 }
