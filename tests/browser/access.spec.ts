@@ -87,7 +87,8 @@ test('after 72 hours stored charts need the password, but a new call can be char
   await clock.setSystemTime(Date.now() + 71 * HOUR_MS);
   await tablet.page.reload();
   await tablet.unlock();
-  await expect(tablet.heading(/^(Charts|Shift Setup)$/)).toBeVisible();
+  await tablet.tap('Start shift');
+  await expect(tablet.chartRow('26-000031')).toBeVisible();
 
   await clock.setSystemTime(Date.now() + 73 * HOUR_MS);
   await tablet.page.reload();
@@ -100,7 +101,7 @@ test('after 72 hours stored charts need the password, but a new call can be char
   await tablet.browser.setOffline(false);
   await tablet.tap('Enter password');
   await tablet.signIn('medic');
-  await tablet.startShiftIfAsked();
+
   await expect(tablet.chartRow('26-000031')).toBeVisible();
   await expect(tablet.chartRow('26-000032')).toContainText('Uploaded');
   await expect(tablet.text(/clock is 73 hours ahead/)).toBeVisible();

@@ -98,11 +98,6 @@ export class TabletPage {
     await expect(this.button('New Chart')).toBeVisible();
   }
 
-  async startShiftIfAsked() {
-    await expect(this.heading(/^(Charts|Shift Setup)$/)).toBeVisible();
-    if (await this.heading('Shift Setup').isVisible()) await this.tap('Start shift');
-  }
-
   /** From a fresh install to the medic's empty Chart List. */
   async startShift() {
     await this.launch();

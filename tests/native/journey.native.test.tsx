@@ -60,6 +60,9 @@ async function call(url: string, body?: object, token?: string) {
   return JSON.parse(await reply.text());
 }
 
+// Saves and uploads redraw the screens whenever they finish, which no `act` can enclose.
+beforeEach(() => Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
 let server: Awaited<ReturnType<typeof startServerProcess>>;
 beforeAll(async () => {
   server = await startServerProcess();

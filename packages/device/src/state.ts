@@ -39,7 +39,7 @@ export interface ActiveSession extends Account {
   needsPassword: boolean;
   /** The last shift that this user set up here. */
   shift?: Shift;
-  /** True after a full sign-in or a change of user, until the shift is confirmed. */
+  /** True for a new user, and a day after the shift was set up, until it is confirmed. */
   needsShift: boolean;
 }
 

@@ -54,7 +54,8 @@ export function chartCommands(parts: Parts): ChartCommands {
     const open = openCharts.inUse().filter((chart) => chart.takesEdits);
     const chartId = open[open.length - 1]?.id;
     if (chartId !== undefined) return openCharts.hold({ agencyId, chartId });
-    const isEmergency = gate.access !== 'open' && gate.pinBarOf(account) !== undefined;
+    const isEmergency =
+      gate.access === 'locked' ? gate.pinBarOf(account) !== undefined : gate.access === 'emergency';
     try {
       stampedDraft ??= createChart(parts, account, isEmergency);
       return await openCharts.hold({ agencyId, chartId: await stampedDraft });

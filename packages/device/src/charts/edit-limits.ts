@@ -2,6 +2,7 @@ import {
   answerIn,
   chartLimits,
   enteredValue,
+  fields,
   fieldsIn,
   historySchema,
   rowGroups,
@@ -37,7 +38,8 @@ export function assertWithinLimits(before: Chart, edit: Edit, after: Chart): voi
   }
   for (const field of fieldsIn(group)) assertAnswerFits(field, answerIn(row, field));
   // A signature put back by Undo comes without the image that was checked when it was first put.
-  if (group !== 'signatures' || 'imagePng' in row) assertWellFormed({ [group]: [row] });
+  if (group !== 'signatures' || answerIn(row, fields.signatures.imagePng) !== undefined)
+    assertWellFormed({ [group]: [row] });
   assertUploadFits(before, after);
 }
 

@@ -40,6 +40,7 @@ export class LiveChart implements OpenChart {
   private shown?: OpenChartSnapshot;
   private completing?: Promise<void>;
   private isSealed = false;
+  private isRetired = false;
   private readonly changed = new Signal();
 
   constructor(
@@ -80,7 +81,7 @@ export class LiveChart implements OpenChart {
 
   keepForm = (key: string, input: UnfinishedForm | undefined): void => {
     const { [key]: kept, ...others } = this.autosave.content.forms;
-    if (!this.isReachable || isSameData(kept, input)) return;
+    if (!this.isReachable || this.isRetired || isSameData(kept, input)) return;
     // Copied, because form libraries go on changing the object that they hand out.
     const copy = input && (JSON.parse(JSON.stringify(input)) as UnfinishedForm);
     this.autosave.change({ forms: copy ? { ...others, [key]: copy } : others });
@@ -101,7 +102,10 @@ export class LiveChart implements OpenChart {
   };
 
   markComplete = (): Promise<void> =>
-    (this.completing ??= this.complete().finally(() => (this.completing = undefined)));
+    (this.completing ??= this.complete().finally(() => {
+      this.completing = undefined;
+      this.mayBeUnused();
+    }));
 
   reopen = async (): Promise<void> => {
     this.parts.gate.requireUnlocked();
@@ -111,9 +115,17 @@ export class LiveChart implements OpenChart {
 
   close = async (): Promise<void> => {
     this.holders = Math.max(0, this.holders - 1);
-    this.mayBeUnused();
     await this.autosave.tryFlush();
+    // Not before: fields that unmount with the editor may still hand in their last input.
+    this.mayBeUnused();
   };
+
+  /** True if it was closed and saved. It then takes no more changes, as it no longer hears of any. */
+  retireIfUnused(): boolean {
+    this.isRetired = this.holders === 0 && this.autosave.progress === 'saved' && !this.completing;
+    if (this.isRetired) this.autosave.dropUnusedImages();
+    return this.isRetired;
+  }
 
   /** Edits without asking who is at the tablet, for the lock screen's write-only stamp. */
   apply(edit: Edit): void {
@@ -121,7 +133,7 @@ export class LiveChart implements OpenChart {
     const { chart } = this.autosave.content;
     const { stored, image } = this.withoutImage(edit);
     const edited = applyEdit(chart, stored, this.editContext());
-    assertWithinLimits(chart, image || stored.type !== 'putRow' ? edit : stored, edited);
+    assertWithinLimits(chart, edit, edited);
     if (image) this.autosave.putImage(image.id, image.png);
     this.autosave.change({ chart: edited });
     this.announce();
@@ -171,6 +183,7 @@ export class LiveChart implements OpenChart {
 
   private assertReachable(): void {
     if (!this.isReachable) throw new Refusal(NO_SUCH_CHART);
+    if (this.isRetired) throw new Refusal('This chart has been closed. Open it again.');
   }
 
   private editContext(): EditContext {

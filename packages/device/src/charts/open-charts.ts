@@ -31,6 +31,7 @@ export class OpenCharts {
   async hold(key: ChartKey): Promise<LiveChart> {
     const held = (chart: LiveChart): LiveChart => {
       chart.holders += 1;
+      this.live.delete(keyText(key));
       this.live.set(keyText(key), chart);
       this.tidy();
       return chart;
@@ -55,11 +56,7 @@ export class OpenCharts {
   }
 
   private tidy(): void {
-    for (const [key, chart] of this.live) {
-      if (chart.holders > 0 || chart.autosave.progress !== 'saved') continue;
-      this.live.delete(key);
-      chart.autosave.dropUnusedImages();
-    }
+    for (const [key, chart] of this.live) if (chart.retireIfUnused()) this.live.delete(key);
     const vouchedFor = this.inUse().filter((chart) => !chart.autosave.content.chart.emergency);
     this.parts.gate.noteOpenCharts(vouchedFor.map((chart) => chart.id));
   }

@@ -10,6 +10,8 @@ import { IdleLock } from './idle-lock';
 /** What a restart remembers of the session. */
 export interface StoredSession extends UserKey {
   needsShift: boolean;
+  /** Steady time. */
+  shiftSetAt?: number;
 }
 
 /** Which of the user's own charts the session may read. A lock covers them but leaves this alone. */

@@ -26,10 +26,10 @@ async function setServerAddress(parts: Parts, typed: string): Promise<void> {
   state.serverAddress = address;
 }
 
-async function setShift({ accounts, gate, store }: Parts, chosen: Shift): Promise<void> {
+async function setShift({ accounts, gate, store, time }: Parts, chosen: Shift): Promise<void> {
   const { agencyId, userId } = gate.requireUnlocked();
   const shift = { unitId: chosen.unitId, partnerIds: [...chosen.partnerIds] };
-  const session = { agencyId, userId, needsShift: false };
+  const session = { agencyId, userId, needsShift: false, shiftSetAt: time.now() };
   await store.write(async (transaction) => {
     transaction.afterCommit(() => (gate.session = session));
     await writeSetting(transaction, 'session', session);

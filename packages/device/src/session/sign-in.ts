@@ -24,8 +24,9 @@ export async function signIn(parts: Parts, typed: Credentials): Promise<void> {
   }
 
   const account = await storeAccount(parts, reply.value);
+  // Whole, since a restored server can reach the same version number with other items.
   // A failure leaves the lists as they were, and the round that follows sign-in tries again.
-  await lists.download(account.agencyId, 'changes').catch(() => {});
+  await lists.download(account.agencyId, 'whole').catch(() => {});
   const session = await store.write(async (transaction) => {
     await writeSetting(transaction, 'wasDatabaseSetAside', undefined);
     return storeSessionFor(parts, transaction, account);

@@ -10,7 +10,9 @@ export async function switchUser({ gate, openCharts, store }: Parts): Promise<vo
   await openCharts.flush();
   await gate.enter(undefined, new Set());
   // If this fails, a restart only finds the last user's lock screen.
-  store.writeInBackground((transaction) => writeSetting(transaction, 'session', undefined));
+  await store
+    .write((transaction) => writeSetting(transaction, 'session', undefined))
+    .catch(() => {});
 }
 
 /** Removes the account, its PIN and its tokens. Every chart stays. */

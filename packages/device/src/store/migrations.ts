@@ -6,7 +6,7 @@ const goesWithChart = `FOREIGN KEY (agencyId, chartId) REFERENCES charts ON DELE
 
 /**
  * One list of statements for each version. A released list never changes: add another, then store
- * a fixture of the new version with `fixtures/make-fixture.ts`.
+ * a fixture of the new version with `testing/fixtures/make-fixture.ts`.
  */
 export const migrations: readonly (readonly string[])[] = [
   [

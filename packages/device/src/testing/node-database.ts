@@ -51,6 +51,7 @@ export function memoryDatabaseFile(): MemoryDatabaseFile {
       file.kill();
       stored ??= { database: new Sqlite(':memory:'), keyHex };
       if (stored.keyHex !== keyHex) throw new Error('file is not a database');
+      stored.database.pragma('foreign_keys = ON');
       const query = queryOn(stored.database);
       const connection: SqlConnection = {
         query(sql, values) {

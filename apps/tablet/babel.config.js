@@ -1,0 +1,6 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+
+  // Imports only the Paper components that are used.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -1,0 +1,2 @@
+import './src/platform/start';
+import 'expo-router/entry';

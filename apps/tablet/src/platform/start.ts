@@ -1,0 +1,5 @@
+import { hideAppSwitcherPreview } from './app-switcher';
+import { scheduleBackgroundSync } from './background-sync';
+
+hideAppSwitcherPreview();
+scheduleBackgroundSync();

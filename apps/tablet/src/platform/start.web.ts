@@ -1,0 +1,4 @@
+import './zod-without-eval';
+import { installForOffline } from './app-update.web';
+
+installForOffline();

@@ -1,0 +1,4 @@
+import { config } from 'zod';
+
+// The content security policy forbids eval, which zod tries as soon as a schema is declared.
+config({ jitless: true });
