@@ -2,18 +2,18 @@
 // Run it with tsx when a migration is added. Never replace the fixture of a released version.
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { argon2Passwords } from '../src/access/passwords';
-import { buildApp } from '../src/app';
-import { demoSeed, seedAgency } from '../src/demo/seed';
-import { webBuildsIn } from '../src/pages/web-apps';
-import { SCHEMA_VERSION } from '../src/storage/migrate';
-import { openDatabase } from '../src/storage/open-database';
-import { demoChart, demoUsers, uploadAfter, uploadOf } from '../src/testing';
-import { Client, signInAs } from '../src/testing/client';
-import { injectFetch } from '../src/testing/inject-fetch';
+import { argon2Passwords } from '../access/passwords';
+import { buildApp } from '../app';
+import { demoSeed, seedAgency } from '../demo/seed';
+import { webBuildsIn } from '../pages/web-apps';
+import { SCHEMA_VERSION } from '../storage/migrate';
+import { openDatabase } from '../storage/open-database';
+import { demoChart, demoUsers, uploadAfter, uploadOf } from '.';
+import { Client, signInAs } from './client';
+import { injectFetch } from './inject-fetch';
 
 async function makeFixture(): Promise<void> {
-  const folder = join(__dirname, `../src/storage/fixtures/schema-${SCHEMA_VERSION}`);
+  const folder = join(__dirname, `../storage/fixtures/schema-${SCHEMA_VERSION}`);
   const data = join(folder, 'data');
   rmSync(folder, { recursive: true, force: true });
   const db = await openDatabase({ data });
