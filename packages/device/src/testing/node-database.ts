@@ -87,7 +87,13 @@ export function memoryDatabaseFile(): MemoryDatabaseFile {
 }
 
 function queryOn(database: Sqlite.Database): SqlConnection['query'] {
-  return async (sql, values = []) => run(database.prepare(sql), values);
+  const statements = new Map<string, Sqlite.Statement>();
+  return async (sql, values = []) => {
+    // Some pragmas act when they are prepared, so those are never kept.
+    const statement = statements.get(sql) ?? database.prepare(sql);
+    if (!sql.startsWith('PRAGMA')) statements.set(sql, statement);
+    return run(statement, values);
+  };
 }
 
 function run<Row>(statement: Sqlite.Statement, values: readonly SqlValue[]): Row[] {

@@ -1,0 +1,38 @@
+import type { Chart } from '@ems/chart';
+import type { FaultyTablet } from './faulty-tablet';
+
+export interface StoredChart {
+  chartId: string;
+  authorId: string;
+  status: string;
+  lastError: string | null;
+  upload: string | null;
+  /** With its signature images, as the server should hold it. */
+  chart: Chart;
+}
+
+/** Reads the tablet's disk behind the device's back. */
+export function storedCharts({ app: { database } }: FaultyTablet): StoredChart[] {
+  let hasTables;
+  try {
+    hasTables = database.inspect("SELECT 1 FROM sqlite_schema WHERE name = 'charts'").length > 0;
+  } catch {
+    // Killed before its first start made a database.
+    return [];
+  }
+  if (!hasTables) return [];
+  const images = database.inspect('SELECT * FROM signatureImages');
+  const rows = database.inspect<Omit<StoredChart, 'chart'> & { chart: string }>(`
+    SELECT chartId, authorId, status, lastError, state AS upload, chart
+    FROM charts JOIN documents USING (agencyId, chartId) LEFT JOIN syncOps USING (agencyId, chartId)`);
+  return rows.map((row) => {
+    const chart = JSON.parse(row.chart);
+    for (const signature of chart.signatures) {
+      const image = images.find(
+        ({ chartId, signatureId }) => chartId === row.chartId && signatureId === signature.id,
+      );
+      signature.imagePng = image?.imagePng;
+    }
+    return { ...row, chart };
+  });
+}
