@@ -32,6 +32,7 @@ export class Crew {
     const { tablet, user } = this;
     if (!(await tablet.start())) return false;
     const { state, session } = tablet.device;
+    session.noteActivity();
     if (state.session && state.session.user.id !== user.id) {
       await this.leaveChart();
       if (!tablet.isAlive || !(await tablet.attempt(() => session.switchUser()))) return false;
@@ -128,7 +129,7 @@ export class Crew {
   async leaveChart(): Promise<void> {
     const { open } = this.tablet;
     this.tablet.open = undefined;
-    if (open) await this.tablet.attempt(() => open.close());
+    if (open && this.tablet.isAlive) await this.tablet.attempt(() => open.close());
   }
 
   private async show(chart: ChartModel): Promise<boolean> {

@@ -77,7 +77,7 @@ async function changeList({ server, dice }: World): Promise<void> {
 async function restore(world: World): Promise<void> {
   await world.server.restore(world.backup);
   world.network.receipts.clear();
-  world.lastRestoreAtMs = world.clock.monotonic();
+  world.restores += 1;
 }
 
 export const events: Record<string, Event> = {
@@ -98,7 +98,7 @@ export const events: Record<string, Event> = {
   'open another’s chart': byCrew(1, (crew) => crew.pry()),
   'sign out': byCrew(2, (crew) => crew.signOut()),
   'retry now': byCrew(3, async ({ tablet }) => unawaited(tablet.device.sync.retryNow())),
-  'clear the cache': byCrew(2, async (crew) => {
+  'clear the cache': byCrew(3, async (crew) => {
     await crew.leaveChart();
     if (crew.tablet.isAlive) unawaited(crew.tablet.device.sync.clearCache());
   }),

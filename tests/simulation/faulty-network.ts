@@ -39,7 +39,13 @@ export class FaultyNetwork {
       'lost request': () => (this.world.dice.chance(0.5) ? noNetwork() : silence()),
       'lost reply': () => deliver().then(noNetwork),
       'late request': () => later(120_000).then(deliver),
-      'late reply': () => deliver().then((reply) => later(30_000).then(() => reply)),
+      'late reply': async () => {
+        const reply = await deliver();
+        const { restores } = this.world;
+        await later(30_000);
+        this.world.hadStaleReply ||= this.world.restores > restores;
+        return reply;
+      },
       'repeated request': () => {
         void later(300_000).then(deliver);
         return deliver();

@@ -32,6 +32,7 @@ export class FaultyTablet {
   async start(): Promise<boolean> {
     if (this.isAlive) return true;
     this.isAlive = true;
+    this.open = undefined;
     const hasStarted = await this.attempt(() => this.app.start());
     if (!hasStarted) this.kill();
     return hasStarted;
@@ -40,7 +41,6 @@ export class FaultyTablet {
   kill(): void {
     this.app.kill();
     this.isAlive = false;
-    this.open = undefined;
   }
 
   setClock(errorMs: number): void {

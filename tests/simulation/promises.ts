@@ -7,8 +7,6 @@ import { storedCharts, type StoredChart } from './tablet-contents';
 import type { ChartModel, World } from './world';
 
 const CONFLICT = problems.staleRevision.message;
-/** A reply can be this late, so for this long after a restore a tablet may act on the old server's word. */
-const LATEST_REPLY_MS = 20_000;
 
 const holds = (versions: Pick<StoredVersion, 'body'>[], content: unknown) =>
   versions.some(({ body }) => {
@@ -19,16 +17,16 @@ const holds = (versions: Pick<StoredVersion, 'body'>[], content: unknown) =>
 const revisionsOf = ({ server }: World, { id, author }: ChartModel) =>
   server.revisionsOf(id, author.agencyId);
 
-/** What must be true after every event. `sinceMs` is when that event began. */
-export async function checkAlways(world: World, sinceMs: number): Promise<void> {
+/** What must be true after every event. */
+export async function checkAlways(world: World): Promise<void> {
   if (world.breach) throw world.breach;
-  const wasJustRestored = sinceMs - world.lastRestoreAtMs <= LATEST_REPLY_MS;
+
   for (const tablet of world.tablets) {
     const stored = storedCharts(tablet);
     for (const chart of world.charts.filter((each) => each.tablet === tablet)) {
       const found = stored.find(({ chartId }) => chartId === chart.id);
-      if (found) await checkStored(world, chart, found, wasJustRestored);
-      else await checkGone(world, chart, wasJustRestored);
+      if (found) await checkStored(world, chart, found);
+      else await checkGone(world, chart);
     }
     if (!tablet.isAlive) continue;
     const { charts, session } = tablet.device.state;
@@ -40,12 +38,7 @@ export async function checkAlways(world: World, sinceMs: number): Promise<void> 
   }
 }
 
-async function checkStored(
-  world: World,
-  chart: ChartModel,
-  found: StoredChart,
-  wasJustRestored: boolean,
-) {
+async function checkStored(world: World, chart: ChartModel, found: StoredChart) {
   const { id } = chart;
   const { status, lastError } = found;
   assert.ok(chart.narratives.includes(found.chart.narrative), `${id} lost a saved edit`);
@@ -73,20 +66,20 @@ async function checkStored(
   } else if (status === 'Uploaded') {
     world.note('uploaded', id);
     assert.ok(
-      wasJustRestored || holds(await revisionsOf(world, chart), found.chart),
+      world.hadStaleReply || holds(await revisionsOf(world, chart), found.chart),
       `${id} is Uploaded, but the server does not hold it`,
     );
   }
   chart.lastSeen = { status, content: found.chart };
 }
 
-async function checkGone(world: World, chart: ChartModel, wasJustRestored: boolean) {
+async function checkGone(world: World, chart: ChartModel) {
   world.charts = world.charts.filter((other) => other !== chart);
   if (chart.mayBeDiscarded) return world.note('discarded', chart.id);
   world.note('purged', chart.id);
   const isHeld = holds(await revisionsOf(world, chart), chart.lastSeen?.content);
   assert.ok(
-    isHeld || wasJustRestored,
+    isHeld || world.hadStaleReply,
     `${chart.id} left the tablet, and the server does not hold it`,
   );
 }

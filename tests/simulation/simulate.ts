@@ -32,10 +32,10 @@ export async function simulate(seed: number): Promise<Outcome> {
 }
 
 async function step(world: World, happen: () => unknown): Promise<void> {
-  const sinceMs = world.clock.monotonic();
+  world.hadStaleReply = false;
   await happen();
   await world.clock.settle();
-  await checkAlways(world, sinceMs);
+  await checkAlways(world);
 }
 
 async function workUnderFaults(world: World): Promise<void> {

@@ -1,7 +1,7 @@
 import { describeFailure, runSeeds } from './run-seeds';
-import { simulate } from './simulate';
 
-const SEEDS = Array.from({ length: 200 }, (_, position) => position + 1);
+const ONCE_FAILED = [310, 448];
+const SEEDS = [...Array.from({ length: 200 }, (_, position) => position + 1), ...ONCE_FAILED];
 
 /** A simulation in which one of these never happens proves less than it claims. */
 const MUST_HAPPEN = [
@@ -34,8 +34,8 @@ test('200 runs under faults lose nothing, and every queue drains', async () => {
   expect(MUST_HAPPEN.filter((event) => !(tally[event] >= 10))).toEqual([]);
 }, 900_000);
 
-test('a seed repeats its run exactly', async () => {
-  const [first, second] = [await simulate(7), await simulate(7)];
-  expect(first.trace.length).toBeGreaterThan(50);
+test('the same seeds repeat every event exactly as often, in one process or two', async () => {
+  const [first, second] = [await runSeeds([7, 8, 9, 10], 1), await runSeeds([7, 8, 9, 10], 2)];
+  expect(first.tally.uploaded).toBeGreaterThan(0);
   expect(second).toEqual(first);
 });

@@ -31,7 +31,9 @@ export class World {
   tablets: FaultyTablet[] = [];
   charts: ChartModel[] = [];
   backup!: Buffer;
-  lastRestoreAtMs = -Infinity;
+  restores = 0;
+  /** During this event a tablet got a reply from before a restore, and could only believe it. */
+  hadStaleReply = false;
   readonly trace: string[] = [];
   readonly tally: Record<string, number> = {};
   /** A broken promise noticed where throwing would only look like a network failure. */

@@ -53,7 +53,7 @@ function refusalMessage(
   }
   if (failure.kind !== 'unreachable') return failure.message;
   if (!known) return 'Network needed for first sign-in';
-  return gate.pinBarOf(known) === undefined
+  return gate.access === 'locked' && gate.pinBarOf(known) === undefined
     ? 'No network. Unlock with your PIN instead.'
     : 'Network needed to check your password';
 }
