@@ -1,3 +1,4 @@
+import { allFields, isRowGroup } from '@ems/chart';
 import type { Locator } from '@playwright/test';
 import { expect, test } from './tablet-page';
 
@@ -204,4 +205,52 @@ test.describe('with a finger', () => {
     await tablet.leaveChart();
     await expect(tablet.heading('Draft (1)')).toBeVisible();
   });
+});
+
+test('markup, quotes and SQL stay text in every text field, the bar and the Chart List', async ({
+  tablet,
+}) => {
+  const text = `<img src=x>"'); DROP TABLE charts;-- &lt;`;
+  const boxes = tablet.page.getByRole('textbox');
+  const sections = [
+    'Dispatch/Times',
+    'Patient',
+    'Chief Complaint & Narrative',
+    'Past Medical History',
+    'Assessment',
+    'Disposition',
+  ];
+  await tablet.tap('New Chart');
+  await tablet.goTo('Disposition');
+  await tablet.choose('Disposition', 'Transported');
+  let filled = 0;
+  for (const section of sections) {
+    await tablet.goTo(section);
+    for (const box of await boxes.all()) await box.fill(text).then(() => filled++);
+  }
+  expect(filled).toBe(
+    allFields.filter(({ kind, group }) => kind === 'text' && !isRowGroup(group)).length,
+  );
+  await tablet.goTo('Interventions');
+  await tablet.tap('Add intervention');
+  await tablet.pick('Intervention', 'IV access');
+  await tablet.choose('Successful', 'Yes');
+  await tablet.box('Notes').fill(text);
+  await tablet.tap('Save');
+  await tablet.sign({ role: 'Witness', name: text });
+  await expect(tablet.text(text)).toBeVisible();
+  await expect(tablet.text('Saved')).toBeVisible();
+
+  await tablet.page.reload();
+  await tablet.unlock();
+  for (const section of sections) {
+    await tablet.goTo(section);
+    for (const box of await boxes.all()) await expect(box).toHaveValue(text);
+  }
+  await tablet.goTo('Interventions');
+  await expect(tablet.text(`Dana Testwell · ${text}`)).toBeVisible();
+  await expect(tablet.text(`Allergy: ${text}`)).toBeVisible();
+  await tablet.leaveChart();
+  await expect(tablet.text(`${text} · ${text}, ${text}`)).toBeVisible();
+  await expect(tablet.page.locator('img[src=x]')).toHaveCount(0);
 });

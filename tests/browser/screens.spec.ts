@@ -162,6 +162,9 @@ for (const [size, viewport] of Object.entries(sizes)) {
       await tablet.tap('Save');
       await lookAt('medications', '0.4 mg SL');
 
+      await tablet.goTo('Dispatch/Times');
+      await look('editor');
+
       await tablet.goTo('Disposition');
       await tablet.choose('Disposition', 'Transported');
       await tablet.box('Destination').fill('Fictive Regional Medical Center');
@@ -199,6 +202,15 @@ for (const [size, viewport] of Object.entries(sizes)) {
       await lookAt('locked', /PIN\b.+|.+\bPIN/);
       await tablet.tap('Switch user');
       await lookAt('who', 'Who is charting?');
+
+      await tablet.browser.context.clock.setSystemTime(Date.now() + 73 * 3_600_000);
+      await tablet.page.reload();
+      await tablet.tap('Dana Testwell');
+      await lookAt('expired', 'Emergency charting');
+      await tablet.tap('Emergency charting');
+      await lookAt('emergency', 'Enter password');
+      await tablet.tap('Enter password');
+      await lookAt('password', 'Enter your password');
     });
   });
 }

@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     maxWidth: 960,
     alignSelf: 'center',
     paddingHorizontal: sizes.margin,
-    paddingVertical: 4,
+    paddingVertical: sizes.gap,
     gap: sizes.gap,
   },
   start: { flexGrow: 1, maxWidth: 396 },

@@ -94,7 +94,7 @@ const useStyles = makeStyles((palette) => ({
     borderRadius: sizes.corner,
     backgroundColor: palette.panel,
   },
-  prompt: { maxWidth: 520, padding: 20 },
+  prompt: { maxWidth: 520, padding: 20, borderWidth: sizes.edge, borderColor: palette.edge },
   keypad: { maxWidth: DOCK_WIDTH },
   list: { maxWidth: 680, flex: 1 },
   fullWidth: { maxWidth: '100%' },

@@ -7,7 +7,7 @@ import {
   type Row as ChartRow,
 } from '@ems/chart';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useChart } from '../editor/editor-context';
 import type { EntryInput } from '../entries/entry-input';
 import { EntryField } from '../entries/EntryField';
@@ -15,7 +15,7 @@ import { EntryScreen } from '../entries/EntryScreen';
 import { useEntry, type Entry } from '../entries/use-entry';
 import { Alerts } from '../kit/Alerts';
 import { Key } from '../kit/Key';
-import { Row } from '../kit/layout';
+import { layout, Row } from '../kit/layout';
 import { Footer } from '../kit/Screen';
 import { sizes, useScreenSize } from '../kit/theme';
 import { useDevice, useDeviceState } from '../shell/device-context';
@@ -66,32 +66,35 @@ export function SignatureCapture(): ReactNode {
   };
   return (
     <EntryScreen title="Signature Capture">
-      <ScrollView
-        // The page must hold still under the pen, so it scrolls only where the pad would not fit.
-        contentContainerStyle={styles.page}
-        keyboardShouldPersistTaps="handled"
-        bounces={false}
-      >
-        {isFolded ? (
-          <Key
-            icon="pen"
-            label={`Provider: ${String(entry.input.printedName)}`}
-            onPress={() => setUnfolded(true)}
+      <View style={layout.fill}>
+        <ScrollView
+          // The page must hold still under the pen, so it scrolls only where the pad would not fit.
+          contentContainerStyle={styles.page}
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+        >
+          {isFolded ? (
+            <Key
+              icon="pen"
+              label={`Provider: ${String(entry.input.printedName)}`}
+              onPress={() => setUnfolded(true)}
+            />
+          ) : (
+            <>
+              <Row least={400}>
+                <EntryField entry={entry} of={role} />
+                <EntryField entry={entry} of={printedName} />
+              </Row>
+              {entry.input.role === 'provider' && <EntryField entry={entry} of={signerId} />}
+            </>
+          )}
+          <SignaturePad
+            strokes={strokes}
+            onStroke={(stroke) => entry.set('strokes', JSON.stringify([...strokes, stroke]))}
           />
-        ) : (
-          <>
-            <Row least={400}>
-              <EntryField entry={entry} of={role} />
-              <EntryField entry={entry} of={printedName} />
-            </Row>
-            {entry.input.role === 'provider' && <EntryField entry={entry} of={signerId} />}
-          </>
-        )}
-        <SignaturePad
-          strokes={strokes}
-          onStroke={(stroke) => entry.set('strokes', JSON.stringify([...strokes, stroke]))}
-        />
-      </ScrollView>
+        </ScrollView>
+        <Alerts />
+      </View>
       <Footer>
         {strokes.length === 0 ? (
           <Key label="Discard" onPress={entry.discard} />
@@ -106,7 +109,6 @@ export function SignatureCapture(): ReactNode {
           onPress={() => entry.check(save)}
         />
       </Footer>
-      <Alerts />
     </EntryScreen>
   );
 }
