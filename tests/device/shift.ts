@@ -1,4 +1,4 @@
-import { TestTablet, virtualClock } from '@ems/device/testing';
+import { TestTablet, typeNarrative, virtualClock } from '@ems/device/testing';
 import { credentialsOf, demoUnits, demoUsers, startStandIn } from '@ems/server/testing';
 import { Network } from './network';
 
@@ -34,4 +34,13 @@ export async function startShift() {
 
 export async function narrativesOn(server, id) {
   return (await server.revisionsOf(id)).map(({ chart }) => chart.narrative);
+}
+
+export async function editAndComplete({ tablet, clock }, id, narrative) {
+  const chart = await tablet.device.charts.open(id);
+  await chart.reopen();
+  typeNarrative(chart, narrative);
+  await chart.markComplete();
+  await clock.settle();
+  return chart;
 }

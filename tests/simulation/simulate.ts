@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { Crew, crewMembers } from './crew';
 import { events } from './events';
 import { checkAlways, checkAtRest, checkDrained } from './promises';
+import { isAskedForPassword } from './tablet-contents';
 import { World } from './world';
 
 const EVENTS_IN_A_RUN = 50;
@@ -76,6 +77,10 @@ async function recover(world: World): Promise<void> {
   await pass(6);
   await everyCrew();
   await pass(31);
+  // A retry during that time can be how a tablet learns that its session is gone.
+  for (const crew of crews.filter(({ tablet, user }) => isAskedForPassword(tablet, user.id))) {
+    await step(world, () => crew.enter());
+  }
   checkDrained(world);
 
   await everyCrew(async (crew) => {

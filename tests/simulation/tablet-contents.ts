@@ -36,3 +36,8 @@ export function storedCharts({ app: { database } }: FaultyTablet): StoredChart[]
     return { ...row, chart };
   });
 }
+
+export function isAskedForPassword({ app, isAlive }: FaultyTablet, userId: string): boolean {
+  const asked = "SELECT 1 FROM accounts WHERE userId = ? AND account ->> 'needsPassword'";
+  return isAlive && app.database.inspect(asked, [userId]).length > 0;
+}

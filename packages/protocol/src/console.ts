@@ -4,6 +4,9 @@ import { agencySchema, userSchema } from './auth';
 
 // What the console exchanges with the server under /api.
 
+/** The server ends a session idle for this long, and the console then clears its screen. */
+export const CONSOLE_IDLE_MINUTES = 30;
+
 /** The console's session lives in an HttpOnly cookie, so no token appears here. */
 export const consoleSessionSchema = z.object({ user: userSchema, agency: agencySchema });
 export type ConsoleSession = z.infer<typeof consoleSessionSchema>;

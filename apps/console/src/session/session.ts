@@ -1,5 +1,10 @@
 import { MINUTE_MS } from '@ems/chart';
-import { consoleSessionSchema, type ConsoleSession, type Credentials } from '@ems/protocol';
+import {
+  CONSOLE_IDLE_MINUTES,
+  consoleSessionSchema,
+  type ConsoleSession,
+  type Credentials,
+} from '@ems/protocol';
 import { useIdle } from '@mantine/hooks';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
@@ -33,13 +38,12 @@ export function useSessionState(): UseQueryResult<SessionState> {
   return useQuery({ queryKey: sessionKey, queryFn: loadSession, staleTime: Infinity });
 }
 
-const IDLE_MINUTES = 30;
-
 /** The server ends an idle session too, but cannot take a chart off an unattended screen. */
 export function useIdleEnd(): void {
-  const isIdle = useIdle(IDLE_MINUTES * MINUTE_MS, { initialState: false });
+  const isIdle = useIdle(CONSOLE_IDLE_MINUTES * MINUTE_MS, { initialState: false });
   useEffect(() => {
-    if (isIdle) endSession(`You were away for ${IDLE_MINUTES} minutes. Sign in to carry on.`);
+    if (isIdle)
+      endSession(`You were away for ${CONSOLE_IDLE_MINUTES} minutes. Sign in to carry on.`);
   }, [isIdle]);
 }
 

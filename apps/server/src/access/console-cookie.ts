@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@ems/chart';
+import { CONSOLE_IDLE_MINUTES } from '@ems/protocol';
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyRequest } from 'fastify';
 import { isoTime } from '../clock';
@@ -9,7 +10,7 @@ import { findSession, updateSession } from './sessions';
 import type { Claims } from './tokens';
 
 export const CONSOLE_COOKIE = 'ems_console';
-export const CONSOLE_IDLE_MS = 30 * MINUTE_MS;
+export const CONSOLE_IDLE_MS = CONSOLE_IDLE_MINUTES * MINUTE_MS;
 export const CONSOLE_SESSION_MS = 12 * HOUR_MS;
 
 export function cookieOptions(request: FastifyRequest): CookieSerializeOptions {
