@@ -80,7 +80,10 @@ describe('purging', () => {
 
   test.each([
     ['fails', noNetwork],
-    ['leaves it out', async (deliver) => Response.json({ held: [], missing: [] }, await deliver())],
+    [
+      'leaves it out',
+      async (deliver) => Response.json({ held: [], filed: [], missing: [] }, await deliver()),
+    ],
     ['is not understood', json(200, {})],
   ])('an old chart stays when the check %s', async (_, fault) => {
     const { tablet, network, id, pass } = await withOldChart();

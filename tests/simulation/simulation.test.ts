@@ -1,6 +1,6 @@
 import { describeFailure, runSeeds } from './run-seeds';
 
-const ONCE_FAILED = [310, 448, 1355, 1909, 3438];
+const ONCE_FAILED = [310, 448, 1355, 1909, 3438, 8460, 9246, 9919];
 const SEEDS = [...Array.from({ length: 200 }, (_, position) => position + 1), ...ONCE_FAILED];
 
 /** A simulation in which one of these never happens proves less than it claims. */

@@ -11,10 +11,12 @@ export const receiptCheckSchema = z.object({
   versions: z.array(sentVersionSchema).max(MAX_RECEIPTS_PER_CHECK),
 });
 
-/** Both answers are explicit, so that a tablet never purges a chart on the strength of silence. */
+/** Every answer is explicit, so that a tablet never purges a chart on the strength of silence. */
 export const receiptCheckReplySchema = z.object({
-  /** Stored as a revision, or as a copy filed after a conflict. */
+  /** Stored as a revision. */
   held: z.array(sentVersionSchema),
+  /** Only kept beside the record, after being refused for a stale base. */
+  filed: z.array(sentVersionSchema),
   missing: z.array(sentVersionSchema),
 });
 export type ReceiptCheckReply = z.infer<typeof receiptCheckReplySchema>;

@@ -9,20 +9,22 @@ export async function checkReceipts(
   agencyId: string,
   versions: SentVersion[],
 ): Promise<ReceiptCheckReply> {
-  if (versions.length === 0) return { held: [], missing: [] };
+  const reply: ReceiptCheckReply = { held: [], filed: [], missing: [] };
+  if (versions.length === 0) return reply;
   const chartIds = versions.map(({ chartId }) => chartId.toLowerCase());
-  const stored = new Set<string>();
-  for (const table of ['revisions', 'heldCopies'] as const) {
+  const storedIn = async (table: 'revisions' | 'heldCopies'): Promise<Set<string>> => {
     const rows = await db
       .selectFrom(table)
       .select(['chartId', 'rev', 'hash'])
       .where('agencyId', '=', agencyId)
       .where('chartId', 'in', chartIds)
       .execute();
-    for (const row of rows) stored.add(keyOf(row));
-  }
-  return {
-    held: versions.filter((version) => stored.has(keyOf(version))),
-    missing: versions.filter((version) => !stored.has(keyOf(version))),
+    return new Set(rows.map(keyOf));
   };
+  const [revisions, copies] = [await storedIn('revisions'), await storedIn('heldCopies')];
+  for (const version of versions) {
+    const key = keyOf(version);
+    reply[revisions.has(key) ? 'held' : copies.has(key) ? 'filed' : 'missing'].push(version);
+  }
+  return reply;
 }

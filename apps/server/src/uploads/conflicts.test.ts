@@ -99,15 +99,17 @@ test('the receipt check finds revisions and held copies, and only within the age
   await editOnWeb();
   await medic.upload(uploadAfter(first, 2, saying('tablet')));
   const [copy] = await server.heldCopiesOf(chart.id);
-  const held = [
-    { chartId: chart.id, rev: 1, hash: first.hash },
-    { chartId: chart.id, rev: 2, hash: copy.hash },
-  ];
+  const held = [{ chartId: chart.id, rev: 1, hash: first.hash }];
+  const filed = [{ chartId: chart.id, rev: 2, hash: copy.hash }];
   const missing = [{ chartId: chart.id, rev: 2, hash: first.hash }];
-  const versions = [...held, ...missing];
-  expect((await medic.post('/receipts/check', { versions })).body).toEqual({ held, missing });
+  const versions = [...held, ...filed, ...missing];
+  expect((await medic.post('/receipts/check', { versions })).body).toEqual({
+    held,
+    filed,
+    missing,
+  });
   const outsider = await server.signIn(otherUsers.medic, TABLET_A);
-  expect((await outsider.post('/receipts/check', { versions })).body.held).toEqual([]);
+  expect((await outsider.post('/receipts/check', { versions })).body.missing).toEqual(versions);
 });
 
 test('after a restore to before the chart, it is reported missing and is taken again as new', async () => {

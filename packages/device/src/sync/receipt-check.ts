@@ -21,7 +21,7 @@ type Step = (transaction: Transaction, key: ChartKey, asked: Asked) => Promise<v
 
 const SELECT_ASKED = `
   SELECT chartId, syncOps.rev, payloadHash AS hash, doneAt, heldSinceServerMs,
-    CASE status WHEN 'Uploaded' THEN 'uploaded' ELSE 'filed' END AS kind
+    CASE WHEN status = 'Uploaded' AND lastError IS NULL THEN 'uploaded' ELSE 'filed' END AS kind
   FROM syncOps JOIN charts USING (agencyId, chartId) WHERE state = 'done' AND agencyId = ?
   UNION ALL
   SELECT chartId, sentVersions.rev, hash, NULL, NULL, 'unanswered'
@@ -44,12 +44,17 @@ export async function checkReceipts(
     const call = { path: '/receipts/check', body, reply: receiptCheckReplySchema };
     const reply = await parts.carriers.call(agencyId, call);
     if (reply.kind !== 'ok') return reply;
-    const held = new Set(reply.value.held.map(nameOf));
-    const missing = new Set(reply.value.missing.map(nameOf));
+    const [held, filed, missing] = [reply.value.held, reply.value.filed, reply.value.missing].map(
+      (answered) => new Set(answered.map(nameOf)),
+    ) as [Set<string>, Set<string>, Set<string>];
     const steps = batch.flatMap((asked) => {
-      const step = missing.has(nameOf(asked))
+      const name = nameOf(asked);
+      // After a restore, a delayed request can leave an Uploaded chart as no more than a filed copy.
+      const isLost = missing.has(name) || (asked.kind === 'uploaded' && filed.has(name));
+      const isKept = held.has(name) || filed.has(name);
+      const step = isLost
         ? resend(parts)
-        : held.has(nameOf(asked)) && stepForHeld(parts, agencyId, asked, purge, reply.serverTimeMs);
+        : isKept && stepForHeld(parts, agencyId, asked, purge, reply.serverTimeMs);
       return step ? [{ step, asked, key: { agencyId, chartId: asked.chartId } }] : [];
     });
     if (steps.length === 0) continue;

@@ -1,5 +1,7 @@
 import { valueOf, type Chart } from '@ems/chart';
 import { splitForUpload } from '@ems/protocol';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { BY_KEY, keyValues, setColumns, type ChartKey } from '../charts/chart-key';
 import type { ChartRecord } from '../charts/chart-records';
 import type { Sql } from '../store/store';
@@ -79,4 +81,8 @@ export async function bodyOf(sql: Sql, op: SyncOp): Promise<string> {
   if (!row) throw new Error('An upload has no content');
   const { rev, serverRev, baseHash } = op;
   return `${JSON.stringify({ rev, serverRev, baseHash }).slice(0, -1)},${row.content.slice(1)}`;
+}
+
+export function hashOf(body: string): string {
+  return bytesToHex(sha256(utf8ToBytes(body)));
 }

@@ -1,6 +1,5 @@
 import { receiptSchema, type Receipt } from '@ems/protocol';
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
 import type { ChartKey } from '../charts/chart-key';
 import { readRecord, updateRecord, type ChartRecord } from '../charts/chart-records';
 import type { Parts } from '../parts';
@@ -9,8 +8,9 @@ import type { Attempt } from '../state';
 import type { Transaction } from '../store/store';
 import { instantNow } from '../time/now';
 import { retryDelayMs } from './backoff';
+import { replayBase } from './replay-base';
 import { noteFate, noteSending, readFates } from './sent-versions';
-import { bodyOf, readOp, updateOp, type SyncOp } from './sync-ops';
+import { bodyOf, hashOf, readOp, updateOp, type SyncOp } from './sync-ops';
 import { judge, type Sent, type Verdict } from './verdict';
 
 const ATTEMPTS_KEPT = 20;
@@ -57,7 +57,7 @@ async function claim(
   const op = await readOp(transaction, key);
   if (!record || (op?.state !== 'queued' && op?.state !== 'sending')) return undefined;
   const body = await bodyOf(transaction, op);
-  const hash = bytesToHex(sha256(utf8ToBytes(body)));
+  const hash = hashOf(body);
   await noteSending(transaction, key, op.rev, hash);
   await updateOp(transaction, key, {
     state: 'sending',
@@ -93,7 +93,9 @@ async function applyReply(
     await updateRecord(transaction, key, base);
     if (base.baseHash !== null) await noteFate(transaction, key, base.baseHash, 'held');
     const isSettled = isCurrent && (outcome === 'accepted' || outcome === 'rejected');
-    if (!isSettled) await updateOp(transaction, key, base);
+    const replay =
+      isCurrent && outcome === 'rebase' && (await replayBase(transaction, op, base, fates.keys()));
+    if (!isSettled) await updateOp(transaction, key, replay || base);
   }
   if (isCurrent) {
     const serverTimeMs = reply.kind === 'ok' ? reply.serverTimeMs : undefined;
