@@ -27,11 +27,13 @@ test('Validation Review opens the row that is wrong, and returns to its section'
   await tablet.addVitals('12080');
   await tablet.tap('Mark Complete');
   await tablet.tap('Back to chart');
-  // The set was stamped by a clock that has since been put back.
+  // The set was stamped by a clock that has since been put back, which also locks the app.
   await tablet.page.evaluate(() => {
     const { now } = Date;
     Date.now = () => now() - 8 * 60_000;
   });
+  await tablet.page.keyboard.press('Shift');
+  await tablet.unlock();
   await tablet.tap('Mark Complete');
   await tablet.text('Time is more than 5 minutes in the future').click();
   await expect(tablet.field('Time').getByRole('alert')).toHaveText(

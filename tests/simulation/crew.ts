@@ -80,7 +80,9 @@ export class Crew {
   async complete(chart: ChartModel): Promise<void> {
     if (!(await this.show(chart))) return;
     chart.mustBeDraft = false;
-    await this.tablet.attempt(() => this.tablet.open!.markComplete());
+    if (!(await this.tablet.attempt(() => this.tablet.open!.markComplete()))) return;
+    const stored = storedCharts(this.tablet).find(({ chartId }) => chartId === chart.id);
+    assert.notEqual(stored?.status, 'Draft', `${chart.id} is still a Draft after Mark Complete`);
   }
 
   async reopen(chart: ChartModel): Promise<void> {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { setImmediate } from 'node:timers/promises';
 import type { Fetch, HttpRequest } from '@ems/device';
-import { noNetwork, page, silence } from '../device/network';
+import { json, noNetwork, page, silence } from '../device/network';
 import type { World } from './world';
 
 type Deliver = () => Promise<Response>;
@@ -50,8 +50,16 @@ export class FaultyNetwork {
         void later(300_000).then(deliver);
         return deliver();
       },
-      portal: page(this.world.dice.oneOf(PORTAL_STATUSES)) as Deliver,
+      portal: this.portal(this.world.dice.oneOf(PORTAL_STATUSES)),
     };
+  }
+
+  /** Every other one answers in JSON, as proxies do. */
+  private portal(status: number): Deliver {
+    const isJson = this.world.tally.portal % 2 === 1;
+    return (
+      isJson ? json(status, { error: 'Sign in to use this Wi-Fi' }) : page(status)
+    ) as Deliver;
   }
 
   /** One at a time, since the server's threads would otherwise finish in any order. */
@@ -62,6 +70,7 @@ export class FaultyNetwork {
       const text = await reply.text();
       if (body && url.includes('/charts/'))
         this.world.guard(() => this.checkRepeat(body, reply.status, text));
+      if (body && url.includes('/charts/') && reply.status === 200) await this.checkStored(body);
       this.world.guard(() => assert.ok(reply.status < 500, `The server failed on ${url}: ${text}`));
       const date = new Date(clock.now()).toUTCString();
       // Read already, so that nothing the tablet awaits takes real time.
@@ -73,6 +82,20 @@ export class FaultyNetwork {
     });
     this.line = answering;
     return answering;
+  }
+
+  private async checkStored(body: string): Promise<void> {
+    const { chart, baseHash } = JSON.parse(body);
+    const revisions = await this.world.server.revisionsOf(chart.id, chart.agencyId);
+    const position = revisions.findIndex((revision) => revision.body === body);
+    this.world.guard(() => {
+      assert.ok(position >= 0, `${chart.id} got a receipt for a body that was not stored`);
+      assert.equal(
+        revisions[position - 1]?.hash ?? null,
+        baseHash,
+        `${chart.id} replaced a revision that it was not based on`,
+      );
+    });
   }
 
   private checkRepeat(body: string, status: number, text: string): void {

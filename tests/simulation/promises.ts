@@ -50,8 +50,10 @@ async function checkStored(world: World, chart: ChartModel, found: StoredChart) 
     status !== 'Complete' || ['queued', 'sending'].includes(found.upload!),
     `${id} is Complete with nothing queued`,
   );
-  if (lastError === CONFLICT) assert.ok(chart.wasEditedOnWeb, `${id} shows a false conflict`);
-  else
+  if (lastError === CONFLICT) {
+    assert.ok(chart.wasEditedOnWeb, `${id} shows a false conflict`);
+    assert.notEqual(found.upload, 'failed', `${id} is filed on the web, but counts as unsynced`);
+  } else
     assert.ok(
       lastError === null || lastError === REFUSAL,
       `${id} shows an error that the server never gave: ${lastError}`,
@@ -93,6 +95,21 @@ export function checkDrained(world: World): void {
     [],
     'A queue did not drain',
   );
+}
+
+/** Before any crew sends again by hand, which would hide what a restore had lost. */
+export async function checkRepaired(world: World): Promise<void> {
+  for (const chart of world.charts) {
+    const found = storedCharts(chart.tablet).find(({ chartId }) => chartId === chart.id);
+    if (found?.upload !== 'done') continue;
+    const copies = await world.server.heldCopiesOf(chart.id, chart.author.agencyId);
+    assert.ok(
+      [...(await revisionsOf(world, chart)), ...copies].some(
+        ({ hash }) => hash === found.payloadHash,
+      ),
+      `${chart.id} was lost in a restore, and not sent again`,
+    );
+  }
 }
 
 /** What must be true once the faults have stopped and the crews have finished every chart. */

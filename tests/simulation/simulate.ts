@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { Crew, crewMembers } from './crew';
 import { events } from './events';
-import { checkAlways, checkAtRest, checkDrained } from './promises';
+import { checkAlways, checkAtRest, checkDrained, checkRepaired } from './promises';
 import { isAskedForPassword } from './tablet-contents';
 import { World } from './world';
 
@@ -82,6 +82,10 @@ async function recover(world: World): Promise<void> {
     await step(world, () => crew.enter());
   }
   checkDrained(world);
+  // A tablet with nothing queued may only now have learned that its session ended.
+  await everyCrew();
+  await pass(1);
+  await checkRepaired(world);
 
   await everyCrew(async (crew) => {
     for (const chart of crew.charts.filter(({ lastSeen }) => lastSeen?.status !== 'Uploaded')) {

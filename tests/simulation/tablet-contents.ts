@@ -7,6 +7,7 @@ export interface StoredChart {
   status: string;
   lastError: string | null;
   upload: string | null;
+  payloadHash: string | null;
   /** With its signature images, as the server should hold it. */
   chart: Chart;
 }
@@ -23,7 +24,7 @@ export function storedCharts({ app: { database } }: FaultyTablet): StoredChart[]
   if (!hasTables) return [];
   const images = database.inspect('SELECT * FROM signatureImages');
   const rows = database.inspect<Omit<StoredChart, 'chart'> & { chart: string }>(`
-    SELECT chartId, authorId, status, lastError, state AS upload, chart
+    SELECT chartId, authorId, status, lastError, state AS upload, payloadHash, chart
     FROM charts JOIN documents USING (agencyId, chartId) LEFT JOIN syncOps USING (agencyId, chartId)`);
   return rows.map((row) => {
     const chart = JSON.parse(row.chart);
