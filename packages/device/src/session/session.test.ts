@@ -34,6 +34,10 @@ describe('signing in', () => {
     await expect(signIn(localCredentials(reviewer))).rejects.toThrow('web console');
     auth.isReachable = false;
     await expect(signIn(localCredentials(eli))).rejects.toThrow('Network needed for first sign-in');
+    await expect(signIn(localCredentials(dana))).rejects.toThrow(
+      'Network needed to check your password',
+    );
+    tablet.device.session.lock();
     await expect(signIn(localCredentials(dana))).rejects.toThrow('Unlock with your PIN');
     expect(tablet.state.accounts).toHaveLength(1);
   });
